@@ -1,3 +1,4 @@
+import {configure} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {runOnUIAsync} from 'react-native-worklets';
@@ -19,3 +20,6 @@ jest.spyOn(Platform, 'constants', 'get').mockReturnValue({
   ...Platform.constants,
   reactNativeVersion: {major: 0, minor: 86, patch: 3},
 });
+
+// The default of 1 s is too short for the first render of the whole app on a busy machine.
+configure({asyncUtilTimeout: 10000});

@@ -1,0 +1,125 @@
+import {useEffect, useRef, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {Modalize} from 'react-native-modalize';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {brandColors} from '../../assets/colors/colors';
+import {radii, SCREEN_MARGIN, TRANSITION_MS} from '../../assets/tokens';
+import {useTheme} from '../../context/ThemeContext';
+import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
+import {closeSheet, removeSheet} from '../../redux/slices/sheetSlice';
+import {useKeyboardHeight} from '../../utils/useKeyboardHeight';
+import {useLatestCallback} from '../../utils/useLatestCallback';
+import {InsideSheetContext} from '../Reusable/Touchable';
+import SheetHeader from './SheetHeader';
+
+type SheetProps = {
+  /** Shown with a close button. */
+  title?: string;
+  /** Stays in view above the scrolling children. */
+  header?: ReactNode;
+  /** Otherwise the sheet is as tall as its content. */
+  isFullHeight?: boolean;
+  hasClearBackdrop?: boolean;
+  /**
+   * While set, dragging and the backdrop do not close the sheet, and the close
+   * and back buttons call this instead. For unsaved text.
+   */
+  onCloseAttempt?(): void;
+  children: ReactNode;
+};
+
+const Sheet = ({
+  title,
+  header,
+  isFullHeight,
+  hasClearBackdrop,
+  onCloseAttempt,
+  children,
+}: SheetProps) => {
+  const dispatch = useStoreDispatch();
+  const {isOpen, requestId} = useStoreSelector(state => state.sheet);
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const animation = {
+    timing: {duration: useReducedMotion() ? 0 : TRANSITION_MS},
+  };
+  const modalize = useRef<Modalize>(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      modalize.current?.open();
+    } else {
+      modalize.current?.close();
+    }
+  }, [isOpen]);
+
+  // Modalize keeps the back button handler that it had when it opened.
+  const requestClose = useLatestCallback(() => {
+    if (onCloseAttempt) {
+      onCloseAttempt();
+    } else {
+      dispatch(closeSheet());
+    }
+    return true;
+  });
+
+  return (
+    <View
+      style={styles.container}
+      aria-modal
+      role="dialog"
+      onAccessibilityEscape={requestClose}>
+      <InsideSheetContext value>
+        <Modalize
+          ref={modalize}
+          adjustToContentHeight={!isFullHeight}
+          avoidKeyboardLikeIOS={false}
+          closeOnOverlayTap={!onCloseAttempt}
+          panGestureEnabled={!onCloseAttempt}
+          tapGestureEnabled={false}
+          disableScrollIfPossible={false}
+          handlePosition="inside"
+          modalTopOffset={insets.top}
+          openAnimationConfig={animation}
+          closeAnimationConfig={animation}
+          handleStyle={{backgroundColor: colors.border}}
+          overlayStyle={
+            hasClearBackdrop ? styles.clearBackdrop : styles.backdrop
+          }
+          modalStyle={[
+            styles.sheet,
+            {
+              backgroundColor: colors.surface,
+              paddingBottom: Math.max(keyboardHeight, insets.bottom),
+            },
+          ]}
+          scrollViewProps={{
+            contentContainerStyle: styles.content,
+            keyboardShouldPersistTaps: 'handled',
+          }}
+          HeaderComponent={
+            <SheetHeader title={title} onClose={requestClose}>
+              {header}
+            </SheetHeader>
+          }
+          onBackButtonPress={requestClose}
+          onClose={Keyboard.dismiss}
+          onClosed={() => dispatch(removeSheet(requestId))}>
+          {children}
+        </Modalize>
+      </InsideSheetContext>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, overflow: 'hidden'},
+  backdrop: {backgroundColor: brandColors.scrim},
+  clearBackdrop: {backgroundColor: 'transparent'},
+  sheet: {borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
+  content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16},
+});
+
+export default Sheet;

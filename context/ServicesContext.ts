@@ -1,0 +1,12 @@
+import {createContext, useContext} from 'react';
+import type {AppServices} from '../services/createAppServices';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export const useServices = (): AppServices => {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices was called outside ServicesContext');
+  }
+  return services;
+};

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const launchSlice = createSlice({
+  name: 'launch',
+  initialState: {isWelcomeComplete: true},
+  reducers: {},
+});

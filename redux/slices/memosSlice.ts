@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const memosSlice = createSlice({
+  name: 'memos',
+  initialState: {},
+  reducers: {},
+});

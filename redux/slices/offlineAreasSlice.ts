@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const offlineAreasSlice = createSlice({
+  name: 'offlineAreas',
+  initialState: {},
+  reducers: {},
+});

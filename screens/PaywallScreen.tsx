@@ -1,0 +1,5 @@
+import CurvedHeader from '../components/Reusable/CurvedHeader';
+
+const PaywallScreen = () => <CurvedHeader title="Paywall" />;
+
+export default PaywallScreen;

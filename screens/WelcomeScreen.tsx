@@ -1,0 +1,5 @@
+import CurvedHeader from '../components/Reusable/CurvedHeader';
+
+const WelcomeScreen = () => <CurvedHeader title="Welcome" />;
+
+export default WelcomeScreen;

@@ -1,0 +1,3 @@
+import type {KeyValueStorage} from '../interfaces/keyValueStorage';
+
+export const createDocumentStores = (_storage: KeyValueStorage) => ({});

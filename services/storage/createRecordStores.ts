@@ -1,0 +1,3 @@
+import type {KeyValueStorage} from '../interfaces/keyValueStorage';
+
+export const createRecordStores = (_storage: KeyValueStorage) => ({});

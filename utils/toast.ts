@@ -1,0 +1,24 @@
+import {AccessibilityInfo} from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHORT_DURATION_MS = 3000;
+/** Long enough to read an error or to reach the action button. */
+const LONG_DURATION_MS = 8000;
+
+export type ToastContent = {
+  kind: 'info' | 'success' | 'error';
+  message: string;
+  action?: {label: string; onPress(): void};
+};
+
+/** Replaces the visible toast. `onHide` is not called for a toast that is replaced. */
+export const showToast = (content: ToastContent, onHide?: () => void): void => {
+  const isLong = content.kind === 'error' || content.action !== undefined;
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onHide,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+};
