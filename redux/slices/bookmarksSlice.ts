@@ -1,7 +1,34 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
+import {findBookmarkForAddress} from '../../domain/records/findBookmarkForAddress';
+import type {Address} from '../../models/addressPoint';
+import type {Bookmark} from '../../models/bookmark';
+import type {RootState} from '../store/createStore';
+import {createRecordSlice} from './createRecordSlice';
 
-export const bookmarksSlice = createSlice({
-  name: 'bookmarks',
-  initialState: {},
-  reducers: {},
-});
+export const bookmarksSlice = createRecordSlice<Bookmark, 'bookmarks'>(
+  'bookmarks',
+);
+
+/** Newest first. */
+export const selectAllBookmarks = (state: RootState): Bookmark[] =>
+  state.bookmarks.records;
+
+export const selectBookmarksByAddressPointId = createSelector(
+  [selectAllBookmarks],
+  bookmarks => {
+    const bookmarksById = new Map<string, Bookmark>();
+    for (const bookmark of bookmarks) {
+      if (bookmark.addressPointId !== undefined) {
+        bookmarksById.set(bookmark.addressPointId, bookmark);
+      }
+    }
+    return bookmarksById;
+  },
+);
+
+export const selectBookmarkForAddress = (
+  state: RootState,
+  address: Address,
+  addressPointId?: string,
+): Bookmark | undefined =>
+  findBookmarkForAddress(selectAllBookmarks(state), address, addressPointId);

@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+
+const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+/** The fields that a Bookmark and a Memo have in common. */
+export const savedRecordSchema = v.object({
+  /** UUID. */
+  id: v.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type SavedRecord = v.InferOutput<typeof savedRecordSchema>;
