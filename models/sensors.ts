@@ -1,10 +1,14 @@
-import type {Coordinates} from './coordinates';
+import * as v from 'valibot';
+import {coordinatesSchema} from './coordinates';
 
-/** `accuracyM` is the horizontal accuracy that the platform reports. */
-export type LocationFix = Coordinates & {
-  accuracyM: number;
-  timestampMs: number;
-};
+export const locationFixSchema = v.object({
+  ...coordinatesSchema.entries,
+  /** Horizontal. iOS marks an invalid fix with a negative accuracy. */
+  accuracyM: v.pipe(v.number(), v.finite(), v.minValue(0)),
+  timestampMs: v.pipe(v.number(), v.finite()),
+});
+
+export type LocationFix = v.InferOutput<typeof locationFixSchema>;
 
 /**
  * Unit quaternion that rotates device coordinates (x right, y up, camera along

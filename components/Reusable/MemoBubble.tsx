@@ -11,7 +11,7 @@ type MemoBubbleProps = {text: string};
 
 /** The bottom left corner points at the memo's position. */
 const MemoBubble = ({text}: MemoBubbleProps) => (
-  <View style={styles.bubble}>
+  <View testID="memo-bubble" style={styles.bubble}>
     <Icon source={MemoIcon} size={16} color={brandColors.onMemo} />
     {text !== '' && (
       <AppText

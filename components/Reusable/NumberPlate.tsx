@@ -42,6 +42,7 @@ const NumberPlate = ({
 
   return (
     <View
+      testID="number-plate"
       style={{
         width,
         height,

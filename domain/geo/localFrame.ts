@@ -14,19 +14,26 @@ export type LocalFrame = {
 /** Metres from the origin of a LocalFrame. */
 export type LocalPoint = {east: number; north: number};
 
-export const createLocalFrame = ({lat, lng}: Coordinates): LocalFrame => ({
-  origin: {lat, lng},
-  metersPerDegreeLat: METERS_PER_DEGREE,
-  metersPerDegreeLng: METERS_PER_DEGREE * Math.cos(degreesToRadians(lat)),
-});
+export const createLocalFrame = ({lat, lng}: Coordinates): LocalFrame => {
+  'worklet';
+  return {
+    origin: {lat, lng},
+    metersPerDegreeLat: METERS_PER_DEGREE,
+    metersPerDegreeLng: METERS_PER_DEGREE * Math.cos(degreesToRadians(lat)),
+  };
+};
 
 export const toLocalPoint = (
   frame: LocalFrame,
   {lat, lng}: Coordinates,
-): LocalPoint => ({
-  east: getAngleDifferenceDeg(frame.origin.lng, lng) * frame.metersPerDegreeLng,
-  north: (lat - frame.origin.lat) * frame.metersPerDegreeLat,
-});
+): LocalPoint => {
+  'worklet';
+  return {
+    east:
+      getAngleDifferenceDeg(frame.origin.lng, lng) * frame.metersPerDegreeLng,
+    north: (lat - frame.origin.lat) * frame.metersPerDegreeLat,
+  };
+};
 
 export const toCoordinates = (
   frame: LocalFrame,
