@@ -1,0 +1,65 @@
+import type {FormattedAddress} from './addressParts';
+import {joinText} from './joinText';
+import {formatKanjiNumeral} from './kanjiNumerals';
+
+export type JapaneseAddress = {
+  postcode?: string;
+  prefecture?: string;
+  /** With its ward, if it has one: 横浜市中区. */
+  city?: string;
+  town?: string;
+  /** An integer in [1, 99]. */
+  chome?: number;
+  block?: string;
+  number?: string;
+  buildingName?: string;
+};
+
+const formatRomanizedAddress = (
+  {postcode, prefecture, city, town, chome, buildingName}: JapaneseAddress,
+  houseNumber: string,
+) => {
+  const district = joinText([town, chome ? `${chome}-Chome` : ''], ' ');
+  const localPart = joinText([houseNumber, district], ', ');
+  const region = joinText([prefecture, postcode], ' ');
+  return {
+    shortAddress: joinText([houseNumber ? '' : buildingName, localPart], ', '),
+    fullAddress: joinText([buildingName, localPart, city, region], ', '),
+  };
+};
+
+const formatKanjiAddress = (
+  {postcode, prefecture, city, town, chome, buildingName}: JapaneseAddress,
+  houseNumber: string,
+) => {
+  const chomeText = chome ? `${formatKanjiNumeral(chome)}丁目` : '';
+  const localPart = joinText([town, chomeText, houseNumber], '');
+  const postalAddress = joinText([prefecture, city, localPart], '');
+  return {
+    shortAddress: joinText([localPart, houseNumber ? '' : buildingName], ' '),
+    fullAddress: joinText(
+      [postcode && `〒${postcode}`, postalAddress, buildingName],
+      ' ',
+    ),
+  };
+};
+
+/**
+ * 東京都中央区八重洲一丁目5-3, with `5-3` as its house number. Names in Latin
+ * letters give the romanized order: "5-3, Yaesu 1-Chome, Chuo-ku, Tokyo".
+ */
+export const formatJapaneseAddress = (
+  address: JapaneseAddress,
+): FormattedAddress => {
+  const houseNumber = joinText([address.block, address.number], '-');
+  const isRomanized = /^[A-Za-zŌŪ]/.test(address.town || address.city || '');
+  const {shortAddress, fullAddress} = isRomanized
+    ? formatRomanizedAddress(address, houseNumber)
+    : formatKanjiAddress(address, houseNumber);
+  return {
+    houseNumber,
+    houseName: address.buildingName,
+    shortAddress: shortAddress || fullAddress,
+    fullAddress,
+  };
+};
