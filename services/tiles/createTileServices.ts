@@ -1,6 +1,49 @@
+import {getPinnedTileKeys} from '../../domain/cache/cacheSize';
+import {offlineAreaSchema, type OfflineArea} from '../../models/offlineArea';
+import {createGeocoderCache} from '../geocoding/geocoderCache';
+import {createGeocoderQueue} from '../geocoding/geocoderQueue';
 import type {Services} from '../interfaces/services';
+import {createRecordStore, type RecordFormat} from '../storage/recordStore';
+import {createDownloadScheduler} from './downloadScheduler';
+import {createNearbySceneLoader} from './nearbySceneLoader';
+import {createTileCache} from './tileCache';
+import {createTileDownloader} from './tileDownloader';
+import {createTileRepository} from './tileRepository';
+import {createUserStorage} from './userStorage';
 
-export const createTileServices = (_services: Services) => ({
-  /** `storage` for the user's data: a failed write evicts cached tiles and is retried. */
-  userStorage: _services.storage,
-});
+const OFFLINE_AREA_FORMAT: RecordFormat<OfflineArea> = {
+  keyPrefix: 'offlineArea/',
+  version: 1,
+  schema: offlineAreaSchema,
+};
+
+/** Everything that supplies addresses: tiles, their cache, offline areas and the geocoder. */
+export const createTileServices = (services: Services) => {
+  const loadPinnedTileKeys = async (): Promise<Set<string>> =>
+    getPinnedTileKeys((await offlineAreaStore.loadRecords()).records);
+
+  const tileCache = createTileCache(services, loadPinnedTileKeys);
+  const userStorage = createUserStorage(services.storage, tileCache);
+  const offlineAreaStore = createRecordStore(userStorage, OFFLINE_AREA_FORMAT);
+  const tileRepository = createTileRepository(tileCache, services.clock);
+  const tileDownloader = createTileDownloader(
+    services,
+    tileCache,
+    tileRepository,
+  );
+  const geocoderCache = createGeocoderCache(services);
+
+  return {
+    userStorage,
+    tileCache,
+    tileRepository,
+    tileDownloader,
+    offlineAreaStore,
+    nearbySceneLoader: createNearbySceneLoader(
+      tileRepository,
+      createDownloadScheduler(services, tileRepository, tileDownloader),
+    ),
+    geocoderCache,
+    geocoderQueue: createGeocoderQueue(services, geocoderCache),
+  };
+};

@@ -1,0 +1,32 @@
+import {useEffect, useState} from 'react';
+import type {Tile} from '../models/tile';
+import {areArraysEqual} from '../utils/arrays';
+import {useServices} from './ServicesContext';
+
+/** Those of `tileKeys` that are in memory or in storage. Never uses the network. */
+export const useCachedTiles = (tileKeys: string[]): Tile[] => {
+  const {tileRepository} = useServices();
+  const [tiles, setTiles] = useState(() => tileRepository.getTiles(tileKeys));
+  // Callers pass a new array on each render.
+  const [stableKeys, setStableKeys] = useState(tileKeys);
+  if (!areArraysEqual(tileKeys, stableKeys)) {
+    setStableKeys(tileKeys);
+  }
+
+  useEffect(() => {
+    const updateTiles = () => {
+      const next = tileRepository.getTiles(stableKeys);
+      setTiles(previous => (areArraysEqual(previous, next) ? previous : next));
+    };
+    const releaseTiles = tileRepository.retainTiles(stableKeys);
+    const unsubscribe = tileRepository.subscribe(updateTiles);
+    updateTiles();
+    tileRepository.loadCachedTiles(stableKeys);
+    return () => {
+      unsubscribe();
+      releaseTiles();
+    };
+  }, [tileRepository, stableKeys]);
+
+  return tiles;
+};

@@ -1,0 +1,9 @@
+import type {CachedTile} from '../../models/cachedTile';
+import type {OfflineArea} from '../../models/offlineArea';
+
+export const getTotalByteCount = (entries: CachedTile[]): number =>
+  entries.reduce((total, {byteCount}) => total + byteCount, 0);
+
+/** The tiles that neither eviction nor "Clear cache" removes. */
+export const getPinnedTileKeys = (areas: OfflineArea[]): Set<string> =>
+  new Set(areas.flatMap(area => area.tileKeys));

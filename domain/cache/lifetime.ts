@@ -1,0 +1,31 @@
+import type {LoadedTile} from '../../models/cachedTile';
+import {hasOsmData} from './mergeTiles';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+export const CACHE_LIFETIME_DAYS = 30;
+const REFRESH_AGE_DAYS = 7;
+
+/** ISO 8601 timestamps. */
+type Lifetime = {fetchedAt: string; expiresAt: string};
+
+export const createLifetime = (fetchedAtMs: number): Lifetime => ({
+  fetchedAt: new Date(fetchedAtMs).toISOString(),
+  expiresAt: new Date(fetchedAtMs + CACHE_LIFETIME_DAYS * DAY_MS).toISOString(),
+});
+
+export const isExpired = ({expiresAt}: Lifetime, nowMs: number): boolean =>
+  nowMs >= Date.parse(expiresAt);
+
+/** True for a tile that is absent, lacks OpenStreetMap data or is older than `maxAgeMs`. */
+export const needsDownload = (
+  loadedTile: LoadedTile | null,
+  nowMs: number,
+  maxAgeMs = REFRESH_AGE_DAYS * DAY_MS,
+): boolean => {
+  if (!loadedTile || !hasOsmData(loadedTile.tile)) {
+    return true;
+  }
+  const ageMs = nowMs - Date.parse(loadedTile.fetchedAt);
+  // A negative age means that the clock was changed, so the real age is unknown.
+  return ageMs < 0 || ageMs > maxAgeMs;
+};

@@ -1,0 +1,113 @@
+import {needsDownload} from '../../domain/cache/lifetime';
+import {createObservable} from '../../utils/observable';
+import type {Services} from '../interfaces/services';
+import {MIN_BACKOFF_MS} from './overpassClient';
+import type {TileDownloader} from './tileDownloader';
+import type {TileRepository} from './tileRepository';
+
+/** Just after the shortest Overpass back-off. A network can be up and still useless. */
+const RETRY_DELAY_MS = MIN_BACKOFF_MS + 1000;
+
+/** Keeps a list of tiles loaded and fresh, with one download in flight. */
+export const createDownloadScheduler = (
+  {clock, isOnline}: Pick<Services, 'clock' | 'isOnline'>,
+  tileRepository: TileRepository,
+  tileDownloader: TileDownloader,
+) => {
+  /** The required tiles whose latest download failed. */
+  const failedTileKeys = createObservable<string[]>([]);
+  let requiredKeys: string[] = [];
+  /** Tiles that are not requested again before the next retry. */
+  let attemptedKeys: string[] = [];
+  let download: {tileKeys: string[]; controller: AbortController} | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const isRequired = (tileKey: string) => requiredKeys.includes(tileKey);
+
+  /** The user's own tile goes alone, so that its labels do not wait for the others. */
+  const selectBatch = (): string[] => {
+    const tileKeys = requiredKeys.filter(
+      tileKey =>
+        !attemptedKeys.includes(tileKey) &&
+        needsDownload(tileRepository.getLoadedTile(tileKey), clock.getTimeMs()),
+    );
+    return tileKeys[0] === requiredKeys[0] ? tileKeys.slice(0, 1) : tileKeys;
+  };
+
+  const downloadBatch = async (tileKeys: string[]) => {
+    download = {tileKeys, controller: new AbortController()};
+    const {signal} = download.controller;
+    attemptedKeys = [...attemptedKeys, ...tileKeys];
+    let hasFailed = false;
+    try {
+      const incompleteTiles = await tileDownloader.downloadFromSharedCache(
+        tileKeys,
+        signal,
+      );
+      await tileDownloader.completeFromOverpass(incompleteTiles, signal);
+    } catch {
+      hasFailed = !signal.aborted;
+    }
+    download = null;
+    const otherKeys = failedTileKeys
+      .getValue()
+      .filter(tileKey => !tileKeys.includes(tileKey));
+    failedTileKeys.setValue(
+      hasFailed ? [...otherKeys, ...tileKeys] : otherKeys,
+    );
+  };
+
+  const loadRequiredTiles = async () => {
+    const tileKeys = requiredKeys;
+    await tileRepository.loadCachedTiles(tileKeys);
+    // The download in flight, or the call for the newer list, continues from here.
+    if (download || tileKeys !== requiredKeys) {
+      return;
+    }
+    const batch = selectBatch();
+    if (batch.length > 0) {
+      cancelRetry();
+      await downloadBatch(batch);
+      await loadRequiredTiles();
+    } else if (tileKeys.length > 0) {
+      retryTimer ??= setTimeout(retryDownloads, RETRY_DELAY_MS);
+    }
+  };
+
+  const cancelRetry = () => {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+  };
+
+  const retryDownloads = () => {
+    cancelRetry();
+    attemptedKeys = [];
+    loadRequiredTiles();
+  };
+
+  isOnline.subscribe(() => {
+    if (isOnline.getValue()) {
+      retryDownloads();
+    }
+  });
+
+  return {
+    failedTileKeys,
+
+    /** `tileKeys` starts with the user's own tile. An empty list stops the scheduler. */
+    setRequiredTiles: (tileKeys: string[]) => {
+      requiredKeys = tileKeys;
+      attemptedKeys = attemptedKeys.filter(isRequired);
+      failedTileKeys.setValue(failedTileKeys.getValue().filter(isRequired));
+      if (tileKeys.length === 0) {
+        cancelRetry();
+      }
+      if (download && !download.tileKeys.some(isRequired)) {
+        download.controller.abort();
+      }
+      loadRequiredTiles();
+    },
+  };
+};
+
+export type DownloadScheduler = ReturnType<typeof createDownloadScheduler>;

@@ -1,0 +1,93 @@
+import {isExpired} from '../../domain/cache/lifetime';
+import type {LoadedTile} from '../../models/cachedTile';
+import type {Tile} from '../../models/tile';
+import {createObservable} from '../../utils/observable';
+import type {Clock} from '../interfaces/services';
+import type {TileCache} from './tileCache';
+
+/** Kept so that panning a map back and forth does not decode the same rows again. */
+const MAX_UNRETAINED_TILE_COUNT = 12;
+
+/** The decoded tiles in memory, in front of the cache. It never uses the network. */
+export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
+  /** In insertion order, oldest first. */
+  const tiles = new Map<string, LoadedTile>();
+  const pendingReads = new Map<string, Promise<LoadedTile | null>>();
+  const retainers = new Set<{tileKeys: string[]}>();
+  const revision = createObservable(0);
+
+  const getLoadedTile = (tileKey: string): LoadedTile | null => {
+    const loadedTile = tiles.get(tileKey);
+    return loadedTile && !isExpired(loadedTile, clock.getTimeMs())
+      ? loadedTile
+      : null;
+  };
+
+  const addTiles = (loadedTiles: LoadedTile[]) => {
+    for (const loadedTile of loadedTiles) {
+      tiles.set(loadedTile.tile.tileKey, loadedTile);
+    }
+    const retainedKeys = new Set(
+      [...retainers].flatMap(({tileKeys}) => tileKeys),
+    );
+    [...tiles.keys()]
+      .filter(tileKey => !retainedKeys.has(tileKey))
+      .slice(0, -MAX_UNRETAINED_TILE_COUNT)
+      .forEach(tileKey => tiles.delete(tileKey));
+    revision.setValue(revision.getValue() + 1);
+  };
+
+  /** A tile that cannot be read counts as absent, so that it is downloaded again. */
+  const readTile = (tileKey: string) => {
+    const read =
+      pendingReads.get(tileKey) ??
+      tileCache.readTile(tileKey).catch(() => null);
+    pendingReads.set(tileKey, read);
+    return read;
+  };
+
+  return {
+    /** `listener` is called once for each batch of tiles that arrives. */
+    subscribe: revision.subscribe,
+
+    /** Null when the tile is not in memory or has expired. */
+    getLoadedTile,
+
+    /** Those of `tileKeys` that are in memory. */
+    getTiles: (tileKeys: string[]): Tile[] =>
+      tileKeys.flatMap(tileKey => getLoadedTile(tileKey)?.tile ?? []),
+
+    /** Keeps `tileKeys` in memory until the returned function is called. */
+    retainTiles: (tileKeys: string[]): (() => void) => {
+      const retainer = {tileKeys};
+      retainers.add(retainer);
+      return () => {
+        retainers.delete(retainer);
+      };
+    },
+
+    /** Brings those of `tileKeys` that are stored into memory. Never rejects. */
+    loadCachedTiles: async (tileKeys: string[]): Promise<void> => {
+      const missingKeys = tileKeys.filter(tileKey => !getLoadedTile(tileKey));
+      const results = await Promise.all(missingKeys.map(readTile));
+      missingKeys.forEach(tileKey => pendingReads.delete(tileKey));
+      addTiles(
+        results
+          .filter(result => result !== null)
+          // A download can finish during the read.
+          .filter(({tile}) => !getLoadedTile(tile.tileKey)),
+      );
+    },
+
+    /** The tiles are usable at once, also if storing them fails, which resolves to false. */
+    saveTiles: async (loadedTiles: LoadedTile[]): Promise<boolean> => {
+      addTiles(loadedTiles);
+      const writes = await Promise.allSettled(
+        loadedTiles.map(tileCache.writeTile),
+      );
+      return writes.every(({status}) => status === 'fulfilled');
+    },
+  };
+};
+
+export type TileRepository = ReturnType<typeof createTileRepository>;
