@@ -1,0 +1,39 @@
+import {typography} from '../../assets/tokens';
+import {observeSimulator} from './simulator';
+
+type Font = (typeof typography)[keyof typeof typography];
+
+// react-native-web ignores maxFontSizeMultiplier, so the caps are repeated here.
+const CAP_RULES = `
+  [data-testid="memo-bubble"] * { --max-scale: 1.3 !important; }
+`;
+
+const createScalingRule = (selector: string, font: Font) => `
+  ${selector}:not([data-testid="number-plate"] *) {
+    --max-scale: ${font.maxScale || 'infinity'};
+    --scale: min(var(--font-scale), var(--max-scale));
+    font-size: calc(${font.fontSize}px * var(--scale)) !important;
+    line-height: calc(${font.lineHeight}px * var(--scale)) !important;
+  }
+`;
+
+/** Multiplies font size and line height, and nothing else, as a phone's text size does. */
+export const installTextScaling = (): void => {
+  const fontScale = observeSimulator(state => state.fontScale);
+  const rules = [
+    // AppText's variant reaches the DOM as an inline style.
+    ...Object.values(typography).map(font =>
+      createScalingRule(`[style*="font-size: ${font.fontSize}px"]`, font),
+    ),
+    createScalingRule(':is(input, textarea, select)', typography.body),
+    CAP_RULES,
+  ].join('');
+  const style = document.head.appendChild(document.createElement('style'));
+  const updateStyle = () => {
+    const scale = fontScale.getValue();
+    style.textContent =
+      scale === 1 ? '' : `:root { --font-scale: ${scale}; } ${rules}`;
+  };
+  updateStyle();
+  fontScale.subscribe(updateStyle);
+};

@@ -1,0 +1,51 @@
+import {version} from '../../package.json';
+import type {Services} from '../../services/interfaces/services';
+import {fakeCamera} from '../../test/fakes/fakeCamera';
+import {deviceOutput} from '../simulator/deviceOutput';
+import {observeSimulator, simulator} from '../simulator/simulator';
+import {clock} from './clock';
+import {createFakeBilling} from './fakeBilling';
+import {location} from './location';
+import {geocoder, httpClient, isOnline} from './network';
+import OrientationSensor from './OrientationSensor';
+import {permissions} from './permissions';
+import {photoLibrary, sharing} from './sharing';
+import {storage} from './storage';
+
+/** Has no MapSurface, so the app draws its own outline map. */
+export const createStandInServices = (): Services => ({
+  billing: createFakeBilling(() => simulator.getValue().billing, clock),
+  camera: {Preview: fakeCamera.Preview, OrientationSensor},
+  clock,
+  config: {
+    appVersion: version,
+    tileServerUrl: window.origin,
+    overpassUrl: `${window.origin}/api/interpreter`,
+    termsUrl: 'https://doorplate.example/terms',
+    privacyUrl: 'https://doorplate.example/privacy',
+  },
+  geocoder,
+  haptics: {
+    playTick: () => deviceOutput.haptics.push('tick'),
+    playSuccess: () => deviceOutput.haptics.push('success'),
+  },
+  httpClient,
+  isOnline,
+  keepAwake: {
+    activate: () => {
+      deviceOutput.isKeptAwake = true;
+    },
+    deactivate: () => {
+      deviceOutput.isKeptAwake = false;
+    },
+  },
+  location,
+  permissions,
+  photoLibrary,
+  sharing,
+  storage,
+  systemSettings: {
+    getLanguageTags: () => [simulator.getValue().languageTag],
+    fontScale: observeSimulator(state => state.fontScale),
+  },
+});

@@ -1,0 +1,112 @@
+import type {CDPSession, Page} from '@playwright/test';
+import type {SimulatorState} from '../../../dev/simulator/simulatorState';
+import type {Settings} from '../../../models/settings';
+import {buildReturningUserRows} from '../../returningUser';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Screen sizes and safe-area insets of three iPhones, in dp. */
+const PHONES = {
+  small: {width: 320, height: 568, top: 20, bottom: 0},
+  medium: {width: 390, height: 844, top: 47, bottom: 34},
+  large: {width: 430, height: 932, top: 59, bottom: 34},
+};
+
+export type PhoneSize = keyof typeof PHONES;
+
+type OpenOptions = {
+  /** Starts at Welcome, with no permission granted. */
+  isFreshInstall?: boolean;
+  /** Days since a returning user's trial began: 30 or more is free mode. */
+  trialAgeDays?: number;
+  settings?: Partial<Settings>;
+  /** Further storage rows. */
+  rows?: Record<string, string>;
+  simulator?: Partial<SimulatorState>;
+};
+
+const createSeed = ({
+  isFreshInstall,
+  trialAgeDays = 0,
+  settings,
+  rows,
+  simulator,
+}: OpenOptions) =>
+  isFreshInstall
+    ? {rows: {...rows}, state: {...simulator}}
+    : {
+        rows: {
+          ...buildReturningUserRows(
+            Date.now() - trialAgeDays * DAY_MS,
+            settings,
+          ),
+          ...rows,
+        },
+        state: {
+          cameraPermission: 'granted',
+          locationPermission: 'granted',
+          ...simulator,
+        },
+      };
+
+export const createAppDriver = (page: Page, session: CDPSession) => {
+  const waitUntilMounted = () =>
+    page
+      .locator('#root > *')
+      .first()
+      .waitFor({state: 'attached', timeout: 30_000});
+
+  // react-native-web's AppState follows document.visibilityState.
+  const setVisibility = (visibilityState: DocumentVisibilityState) =>
+    page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+
+  return {
+    /** By default as a returning user on the first day of the trial, at the demo terrace. */
+    open: async (options: OpenOptions = {}) => {
+      // Storage can be written only from a document of the app's origin.
+      await page.route('/blank', route =>
+        route.fulfill({
+          contentType: 'text/html',
+          body: '<link rel="icon" href="data:,">',
+        }),
+      );
+      await page.goto('/blank');
+      await page.evaluate(seed => {
+        localStorage.clear();
+        sessionStorage.setItem('seed', JSON.stringify(seed));
+      }, createSeed(options));
+      await page.goto('/app.html');
+      await waitUntilMounted();
+    },
+    /** Keeps storage and the simulator's state. */
+    restart: async () => {
+      await page.reload();
+      await waitUntilMounted();
+    },
+    goToBackground: () => setVisibility('hidden'),
+    goToForeground: () => setVisibility('visible'),
+    setSimulator: (changes: Partial<SimulatorState>) =>
+      page.evaluate(state => window.testHooks.updateSimulator(state), changes),
+    getSimulator: () =>
+      page.evaluate(() => window.testHooks.simulator.getValue()),
+    getDeviceOutput: () => page.evaluate(() => window.testHooks.deviceOutput),
+    getStoredRows: () =>
+      page.evaluate(async () => {
+        const {database} = window.testHooks;
+        return database.getMany(await database.getAllKeys());
+      }),
+    setPhoneSize: async (size: PhoneSize) => {
+      const {width, height, ...insets} = PHONES[size];
+      await page.setViewportSize({width, height});
+      await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    },
+  };
+};
+
+export type AppDriver = ReturnType<typeof createAppDriver>;

@@ -1,0 +1,67 @@
+import {test as baseTest, expect} from '@playwright/test';
+import {createAppDriver, type AppDriver} from './appDriver';
+
+const NON_LOOPBACK_URL = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
+
+/** Errors that libraries log only in a browser. */
+const BROWSER_ONLY_ERRORS = [
+  /BackHandler is not supported on web/,
+  /non-boolean attribute[^]*collapsable/,
+  // Chromium logs the tile server's reply for a tile that it does not cover.
+  /Failed to load resource.*404.*\/16\/\d+\/\d+$/,
+];
+
+type Fixtures = {
+  app: AppDriver;
+  /** Each URL passed to `Linking.openURL`. None is followed. */
+  openedUrls: string[];
+  /** A page error, or a console error that matches none of these, fails the test. */
+  allowedErrors: RegExp[];
+};
+
+export const test = baseTest.extend<Fixtures>({
+  context: async ({context}, provide) => {
+    await context.route(NON_LOOPBACK_URL, route => route.abort());
+    await provide(context);
+  },
+
+  app: async ({context, page}, provide) => {
+    const app = createAppDriver(page, await context.newCDPSession(page));
+    await app.setPhoneSize('medium');
+    await provide(app);
+  },
+
+  openedUrls: [
+    async ({context}, provide) => {
+      const urls: string[] = [];
+      await context.exposeFunction('recordOpenedUrl', (url: string) =>
+        urls.push(url),
+      );
+      await context.addInitScript('window.open = url => recordOpenedUrl(url)');
+      await provide(urls);
+    },
+    {auto: true},
+  ],
+
+  allowedErrors: [
+    async ({page}, provide) => {
+      const patterns = [...BROWSER_ONLY_ERRORS];
+      const errors: string[] = [];
+      page.on('pageerror', error => errors.push(error.stack ?? error.message));
+      page.on('console', message => {
+        const text = `${message.text()} at ${message.location().url}`;
+        if (
+          message.type() === 'error' &&
+          !patterns.some(pattern => pattern.test(text))
+        ) {
+          errors.push(text);
+        }
+      });
+      await provide(patterns);
+      expect(errors, 'page errors and console errors').toEqual([]);
+    },
+    {auto: true},
+  ],
+});
+
+export {expect};
