@@ -1,0 +1,52 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import {toWorldCamera} from '../../domain/map/mapCamera';
+import {
+  getOffsetFromCenter,
+  type WorldCamera,
+} from '../../domain/map/worldCamera';
+import OutlineLabels from './OutlineLabels';
+import OutlineShapes, {type OutlineLayerProps} from './OutlineShapes';
+
+type OutlineCanvasProps = OutlineLayerProps & {
+  animatedCamera: SharedValue<WorldCamera>;
+  hasLabels: boolean;
+};
+
+/** Drawn once for `camera`, then moved and scaled to follow `animatedCamera`. */
+const OutlineCanvas = ({
+  animatedCamera,
+  hasLabels,
+  ...layerProps
+}: OutlineCanvasProps) => {
+  const {tiles, camera, size} = layerProps;
+  const origin = toWorldCamera(camera);
+  const transformStyle = useAnimatedStyle(() => {
+    const current = animatedCamera.get();
+    const {x, y} = getOffsetFromCenter(current, origin);
+    const scale = 2 ** (current.zoom - origin.zoom);
+    return {transform: [{translateX: x}, {translateY: y}, {scale}]};
+  });
+
+  return (
+    <Animated.View aria-hidden style={[styles.canvas, size, transformStyle]}>
+      {tiles.length > 0 && (
+        <Svg width={size.width} height={size.height}>
+          <OutlineShapes {...layerProps} />
+          {hasLabels && <OutlineLabels {...layerProps} />}
+        </Svg>
+      )}
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  canvas: {position: 'absolute', pointerEvents: 'none'},
+});
+
+export default memo(OutlineCanvas);
