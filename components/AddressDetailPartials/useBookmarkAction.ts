@@ -43,16 +43,9 @@ export const useBookmarkAction = (): AddressAction => {
         return;
       }
       try {
-        const {id} = await dispatch(createBookmark(address, addressPointId));
+        await dispatch(createBookmark(address, addressPointId));
         haptics.playSuccess();
-        showToast({
-          kind: 'success',
-          message: t('address.bookmarkSaved'),
-          action: {
-            label: t('address.addNote'),
-            onPress: () => openEditor({bookmarkId: id, focusesNote: true}),
-          },
-        });
+        showToast({kind: 'success', message: t('address.bookmarkSaved')});
       } catch {
         showToast({kind: 'error', message: t('saved.saveFailed')});
       }
