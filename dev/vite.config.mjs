@@ -1,6 +1,7 @@
 import {resolve} from 'node:path';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {createFakeServerPlugin} from './vite/fakeServerPlugin.mjs';
 import {createSvgPlugin} from './vite/svgPlugin.mjs';
 import {createWorkletsPlugin} from './vite/workletsPlugin.mjs';
 
@@ -25,7 +26,12 @@ export default defineConfig({
   root,
   appType: 'mpa',
   cacheDir: '../build/vite',
-  plugins: [createSvgPlugin(), createWorkletsPlugin(), react()],
+  plugins: [
+    createFakeServerPlugin(),
+    createSvgPlugin(),
+    createWorkletsPlugin(),
+    react(),
+  ],
   define: {__DEV__: true, global: 'globalThis'},
   resolve: {
     extensions,
