@@ -33,19 +33,47 @@ export const getPlateText = ({
 export const getAddressTitle = (address: Address): string =>
   address.shortAddress || address.fullAddress;
 
+/** The text before and after `part`, where `part` is not within a longer number. */
+const splitAround = (text: string, part: string): [string, string] | null => {
+  let index = part === '' ? -1 : text.indexOf(part);
+  while (index >= 0) {
+    const end = index + part.length;
+    if (!/\d/.test(text.charAt(index - 1) + text.charAt(end))) {
+      return [text.slice(0, index), text.slice(end)];
+    }
+    index = text.indexOf(part, index + 1);
+  }
+  return null;
+};
+
 /** The rest of the full address: "Bristol, BS5 6AB". Can be empty. */
 export const getAddressSubtitle = (address: Address): string => {
   const {fullAddress} = address;
-  const title = getAddressTitle(address);
-  const titleIndex = fullAddress.indexOf(title);
-  if (titleIndex < 0) {
-    return fullAddress;
-  }
+  const [before, after] = splitAround(
+    fullAddress,
+    getAddressTitle(address),
+  ) ?? [fullAddress, ''];
   return joinText(
-    [
-      fullAddress.slice(0, titleIndex).replace(/[,\s]+$/, ''),
-      fullAddress.slice(titleIndex + title.length).replace(/^[.,\s]+/, ''),
-    ],
-    ', ',
+    [before.replace(/[,\s]+$/, ''), after.replace(/^[.,\s]+/, '')],
+    after.startsWith(' ') ? ' ' : ', ',
   );
+};
+
+/** Rewrites the address lines for one number of a list, a range or a group of units. The plate stays. */
+export const narrowToHouseNumber = (
+  address: Address,
+  houseNumber: string,
+): Address => {
+  const replacePart = (text: string, part: string, replacement: string) =>
+    splitAround(text, part)?.join(replacement) ?? text;
+  const title = getAddressTitle(address);
+  const {street = ''} = address;
+  // The street is set aside, because it can contain the number: "Calle 20, 20".
+  const shortAddress = (splitAround(title, street) ?? [title])
+    .map(text =>
+      replacePart(text, formatHouseNumber(address.houseNumber), houseNumber),
+    )
+    .join(street);
+  const fullAddress = replacePart(address.fullAddress, title, shortAddress);
+  return {...address, shortAddress, fullAddress};
 };

@@ -15,12 +15,22 @@ export type JapaneseAddress = {
   buildingName?: string;
 };
 
+export const isRomanized = (name = ''): boolean => /^[A-Za-zŌŪ]/.test(name);
+
 const formatRomanizedAddress = (
-  {postcode, prefecture, city, town, chome, buildingName}: JapaneseAddress,
+  {
+    postcode,
+    prefecture,
+    city,
+    town,
+    chome,
+    block,
+    buildingName,
+  }: JapaneseAddress,
   houseNumber: string,
 ) => {
   const district = joinText([town, chome ? `${chome}-Chome` : ''], ' ');
-  const localPart = joinText([houseNumber, district], ', ');
+  const localPart = joinText([houseNumber || block, district], ', ');
   const region = joinText([prefecture, postcode], ' ');
   return {
     shortAddress: joinText([houseNumber ? '' : buildingName, localPart], ', '),
@@ -29,11 +39,20 @@ const formatRomanizedAddress = (
 };
 
 const formatKanjiAddress = (
-  {postcode, prefecture, city, town, chome, buildingName}: JapaneseAddress,
+  {
+    postcode,
+    prefecture,
+    city,
+    town,
+    chome,
+    block,
+    buildingName,
+  }: JapaneseAddress,
   houseNumber: string,
 ) => {
   const chomeText = chome ? `${formatKanjiNumeral(chome)}丁目` : '';
-  const localPart = joinText([town, chomeText, houseNumber], '');
+  const numberText = houseNumber || (block && `${block}番`);
+  const localPart = joinText([town, chomeText, numberText], '');
   const postalAddress = joinText([prefecture, city, localPart], '');
   return {
     shortAddress: joinText([localPart, houseNumber ? '' : buildingName], ' '),
@@ -51,9 +70,10 @@ const formatKanjiAddress = (
 export const formatJapaneseAddress = (
   address: JapaneseAddress,
 ): FormattedAddress => {
-  const houseNumber = joinText([address.block, address.number], '-');
-  const isRomanized = /^[A-Za-zŌŪ]/.test(address.town || address.city || '');
-  const {shortAddress, fullAddress} = isRomanized
+  const {city, town, block, number} = address;
+  // A block alone is not a house number.
+  const houseNumber = number ? joinText([block, number], '-') : '';
+  const {shortAddress, fullAddress} = isRomanized(town || city)
     ? formatRomanizedAddress(address, houseNumber)
     : formatKanjiAddress(address, houseNumber);
   return {

@@ -1,5 +1,8 @@
 const LIST_SEPARATOR = /\s*[;,]\s*/;
 
+/** A longer range is a typing error, such as 10 to 10000. */
+const MAX_RANGE_LENGTH = 500;
+
 /** The integer that a house number starts with: 12 for `12A`. NaN when there is none. */
 export const getBaseNumber = (houseNumber: string): number =>
   parseInt(houseNumber, 10);
@@ -38,6 +41,19 @@ export const parseNumberRange = (
   const match = /^(\d+) ?[-–] ?(\d+)$/.exec(houseNumber);
   return match && Number(match[1]) < Number(match[2])
     ? {first: Number(match[1]), last: Number(match[2])}
+    : null;
+};
+
+/** From `first` to `last` inclusive, up or down. Null when `step` misses `last` or the range is too long. */
+export const listIntegers = (
+  first: number,
+  last: number,
+  step: number,
+): number[] | null => {
+  const length = Math.abs(last - first) / step + 1;
+  const signedStep = first < last ? step : -step;
+  return Number.isInteger(length) && length <= MAX_RANGE_LENGTH
+    ? Array.from({length}, (_, index) => first + index * signedStep)
     : null;
 };
 

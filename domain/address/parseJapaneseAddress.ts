@@ -1,6 +1,5 @@
 import type {AddressParts} from './addressParts';
-import type {JapaneseAddress} from './formatJapaneseAddress';
-import {joinText} from './joinText';
+import {isRomanized, type JapaneseAddress} from './formatJapaneseAddress';
 import {convertChomeToDigits} from './kanjiNumerals';
 
 /** An optional town, an optional chōme, hyphenated numbers, then optional free text. */
@@ -9,6 +8,7 @@ const NUMBER_FIELD_PATTERN =
 /** In `2-29-8` the 2 is a chōme; in `15-19-101` the 101 is a room. */
 const CHOME_BLOCK_NUMBER_PATTERN = /^\d-\d{1,2}-\d{1,2}$/;
 const TOWN_WITH_CHOME_PATTERN = /^(\D*?) ?(\d{1,2})$|^(.*?) ?(\d{1,2})丁目$/;
+const FLOOR_PATTERN = /^B?\d+(F|階)[, ]*|[, ]*B?\d+(F|階)$/;
 
 type NumberField = {
   town?: string;
@@ -51,10 +51,12 @@ const parseNumberField = (field?: string): NumberField => {
 /** Concatenates names from the widest to the narrowest, without what they repeat. */
 const joinNames = (names: string[]): string =>
   names.reduce((joined, name) => {
-    if (name.startsWith(joined)) {
+    const isTranslation =
+      name !== '' && isRomanized(joined) && !isRomanized(name);
+    if (name.startsWith(joined) || isTranslation) {
       return name;
     }
-    const separator = /^[a-z]/i.test(name) ? ' ' : '';
+    const separator = isRomanized(name) ? ' ' : '';
     return joined.includes(name) ? joined : joined + separator + name;
   }, '');
 
@@ -88,18 +90,19 @@ export const parseJapaneseAddress = (parts: AddressParts): JapaneseAddress => {
   const isBlockRepeated =
     houseField.numbers.length > 1 &&
     houseField.numbers[0] === blockField.numbers[0];
-  const [block, ...numbers] = isBlockRepeated
+  const numbers = isBlockRepeated
     ? houseField.numbers
     : [...blockField.numbers, ...houseField.numbers];
+  const hasBlock = blockField.numbers.length > 0 || numbers.length > 1;
+  const buildingName = parts.houseName ?? houseField.freeText;
   return {
     postcode: parts.postcode?.normalize('NFKC').replace(/^〒 ?/, ''),
     prefecture: parts.state,
     city: locality.city,
     town: locality.town || blockField.town || houseField.town,
     chome: locality.chome ?? blockField.chome ?? houseField.chome,
-    block,
-    number: numbers.join('-'),
-    buildingName:
-      joinText([parts.houseName, houseField.freeText], ' ') || undefined,
+    block: hasBlock ? numbers[0] : undefined,
+    number: numbers.slice(hasBlock ? 1 : 0).join('-'),
+    buildingName: buildingName?.replace(FLOOR_PATTERN, '') || undefined,
   };
 };

@@ -5,12 +5,15 @@ const cleanTag = (value: string | undefined): string | undefined =>
   value?.replace(/\s+/g, ' ').trim() || undefined;
 
 export const readAddressParts = (tags: OsmTags): AddressParts => {
-  const houseNumber = cleanTag(tags['addr:housenumber']);
+  const houseName = cleanTag(tags['addr:housename']);
+  const numericName =
+    houseName && /^\d+$/.test(houseName) ? houseName : undefined;
+  const houseNumber = cleanTag(tags['addr:housenumber']) ?? numericName;
   // Some mappers enter `-` or `?` for a missing number.
   const isPunctuation = houseNumber && /^[ -/:-@]+$/.test(houseNumber);
   return {
     houseNumber: isPunctuation ? undefined : houseNumber,
-    houseName: cleanTag(tags['addr:housename']),
+    houseName: houseName === houseNumber ? undefined : houseName,
     blockNumber: cleanTag(tags['addr:block_number']),
     street: cleanTag(tags['addr:street']),
     place: cleanTag(tags['addr:place'] ?? tags['addr:hamlet']),

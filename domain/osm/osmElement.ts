@@ -71,19 +71,25 @@ export type OsmNode = v.InferOutput<typeof nodeSchema>;
 export type OsmWay = v.InferOutput<typeof waySchema>;
 export type OsmElement = v.InferOutput<typeof elementSchema>;
 
-/** Why an element has no AddressPoint of its own. */
-export type SkippedElement =
-  | {
-      id: string;
-      reason:
-        | 'malformed'
-        | 'noPosition'
-        | 'emptyNumber'
-        | 'invalidInterpolation';
-    }
-  | {id: string; reason: 'duplicate' | 'unit'; mergedIntoId: string};
+export type MergedElement = {
+  id: string;
+  reason: 'duplicate' | 'unit';
+  mergedIntoId: string;
+};
+
+type RejectedElement = {
+  id: string;
+  reason: 'malformed' | 'noPosition' | 'emptyNumber' | 'invalidInterpolation';
+};
+
+/** An element that has no AddressPoint of its own. */
+export type SkippedElement = MergedElement | RejectedElement;
 
 export const getElementId = ({type, id}: OsmElement): string => `${type}/${id}`;
+
+/** Oldest element first. Breaks ties, so that no result depends on the order of the reply. */
+export const compareIds = (a: {id: string}, b: {id: string}): number =>
+  a.id.length - b.id.length || (a.id < b.id ? -1 : 1);
 
 /** Valid elements by id. An element that occurs twice is kept once. */
 export const parseElements = (values: unknown[]) => {

@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 import type {Coordinates} from '../../models/coordinates';
 import type {Outline} from '../../models/tile';
 import {
+  compareIds,
   getElementId,
   type OsmElement,
   type OsmNode,
@@ -40,8 +41,7 @@ const createOutlineLookup = (outlines: Outline[]): OutlineLookup => {
     spatialIndex
       .search(position.lng, position.lat, position.lng, position.lat)
       .map(index => outlines[index])
-      // Where outlines overlap, the result must not depend on the element order.
-      .sort((a, b) => (a.id < b.id ? -1 : 1))
+      .sort(compareIds)
       .find(
         outline =>
           isInsideRings(outline.rings, position) ||

@@ -1,0 +1,17 @@
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
+export const groupBy = <Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>();
+  items.forEach(item => {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  });
+  return groups;
+};
