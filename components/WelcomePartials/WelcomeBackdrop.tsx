@@ -1,0 +1,78 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Svg, {Path} from 'react-native-svg';
+import {useTheme} from '../../context/ThemeContext';
+import CurvedBackground, {CURVE_HEIGHT} from '../Reusable/CurvedBackground';
+
+export const SKY_CURVE_HEIGHT = 30;
+
+/** How far the clouds move, in dp, for each page scrolled. */
+const PARALLAX_STEP = 110;
+const CLOUD_LAYER_SIZE = {width: 760, height: 110};
+const CLOUD_PATH = 'M11 30a11 11 0 0 1 2-22a17 17 0 0 1 31-1a12 12 0 1 1 7 23Z';
+const CLOUD_TRANSFORMS = [
+  'translate(22 58)',
+  'translate(296 30) scale(0.8)',
+  'translate(432 66) scale(0.65)',
+  'translate(540 22) scale(0.9)',
+];
+
+type WelcomeBackdropProps = {
+  width: number;
+  /** The height of the area behind the illustration, including its curve. */
+  skyHeight: number;
+  /** The scroll offset, in pages. */
+  pagePosition: SharedValue<number>;
+};
+
+const WelcomeBackdrop = ({
+  width,
+  skyHeight,
+  pagePosition,
+}: WelcomeBackdropProps) => {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const parallaxStep = useReducedMotion() ? 0 : PARALLAX_STEP;
+  const parallaxStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: -pagePosition.value * parallaxStep}],
+  }));
+  const edgeY = skyHeight - SKY_CURVE_HEIGHT;
+  const controlPoint = `${width / 2} ${skyHeight + SKY_CURVE_HEIGHT}`;
+
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      <View style={[styles.gradient, {top: edgeY}]}>
+        <CurvedBackground />
+      </View>
+      <View>
+        <Svg width={width} height={skyHeight}>
+          <Path
+            d={`M0 0H${width}V${edgeY}Q${controlPoint} 0 ${edgeY}Z`}
+            fill={colors.surface}
+          />
+        </Svg>
+      </View>
+      <Animated.View style={[styles.clouds, {top: insets.top}, parallaxStyle]}>
+        <Svg {...CLOUD_LAYER_SIZE} fill={colors.accentTint}>
+          {CLOUD_TRANSFORMS.map(transform => (
+            <Path key={transform} d={CLOUD_PATH} transform={transform} />
+          ))}
+        </Svg>
+      </Animated.View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: {position: 'absolute', inset: 0, overflow: 'hidden'},
+  // The gradient's own curve lies below the screen.
+  gradient: {position: 'absolute', left: 0, right: 0, bottom: -CURVE_HEIGHT},
+  clouds: {position: 'absolute', left: 0},
+});
+
+export default WelcomeBackdrop;
