@@ -1,10 +1,109 @@
-import type {MemoRequest} from '../../redux/slices/sheetSlice';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import * as v from 'valibot';
+import {useNearbyScene} from '../../context/useNearbyScene';
+import {projectAlongHeading} from '../../domain/geo/geodesy';
+import {findNearAddress} from '../../domain/records/findNearAddress';
+import {MAX_MEMO_LENGTH, memoTextSchema} from '../../models/memo';
+import {createMemo} from '../../redux/actions/recordActions';
+import {useStoreDispatch} from '../../redux/hooks/storeHooks';
+import {setMemoPreview} from '../../redux/slices/arSlice';
+import {closeSheet, type MemoRequest} from '../../redux/slices/sheetSlice';
+import CountedTextField from '../EditorPartials/CountedTextField';
+import DiscardDialog from '../EditorPartials/DiscardDialog';
+import ErrorText from '../EditorPartials/ErrorText';
+import MemoDistanceSlider from '../EditorPartials/MemoDistanceSlider';
+import {useSaveStatus} from '../EditorPartials/useSaveStatus';
+import Button from '../Reusable/Button';
 import Sheet from './Sheet';
+
+const INITIAL_DISTANCE_M = 10;
 
 type MemoSheetProps = {request: MemoRequest};
 
-const MemoSheet = ({request}: MemoSheetProps) => (
-  <Sheet title={request.kind}>{null}</Sheet>
-);
+const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
+  const {t} = useTranslation();
+  const dispatch = useStoreDispatch();
+  const {scene} = useNearbyScene();
+  const [text, setText] = useState('');
+  const [distanceM, setDistanceM] = useState(INITIAL_DISTANCE_M);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {isSubmitted, hasFailed, runSave} = useSaveStatus(
+    t('saved.memo.saved'),
+  );
+  const {lat, lng} = projectAlongHeading(origin, headingDeg, distanceM);
+  const trimmedText = text.trim();
+
+  useEffect(() => {
+    dispatch(setMemoPreview({lat, lng, text: trimmedText}));
+  }, [dispatch, lat, lng, trimmedText]);
+
+  useEffect(
+    () => () => {
+      dispatch(setMemoPreview(null));
+    },
+    [dispatch],
+  );
+
+  const changeDistance = (nextDistanceM: number) => {
+    // Raised by the keyboard, the sheet covers the previewed bubble.
+    Keyboard.dismiss();
+    setDistanceM(nextDistanceM);
+  };
+
+  const saveMemo = async () => {
+    const fields = {
+      lat,
+      lng,
+      text: trimmedText,
+      distanceAhead: distanceM,
+      headingDeg,
+      nearAddress: scene ? findNearAddress(scene, {lat, lng}) : undefined,
+    };
+    if (await runSave(() => dispatch(createMemo(fields)))) {
+      dispatch(closeSheet());
+    }
+  };
+
+  return (
+    <Sheet
+      title={t('saved.newMemo')}
+      hasClearBackdrop
+      onCloseAttempt={
+        trimmedText === '' ? undefined : () => setIsConfirmingDiscard(true)
+      }>
+      <View style={styles.content}>
+        <CountedTextField
+          label={t('saved.memo.field')}
+          placeholder={t('saved.memo.placeholder')}
+          value={text}
+          maxLength={MAX_MEMO_LENGTH}
+          autoFocus
+          onChangeText={setText}
+        />
+        <MemoDistanceSlider distanceM={distanceM} onChange={changeDistance} />
+        {hasFailed && <ErrorText message={t('saved.saveFailed')} />}
+        <Button
+          label={t('saved.memo.save')}
+          disabled={!v.is(memoTextSchema, text)}
+          isBusy={isSubmitted}
+          onPress={saveMemo}
+        />
+      </View>
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          onDiscard={() => {
+            setIsConfirmingDiscard(false);
+            dispatch(closeSheet());
+          }}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({content: {gap: 16}});
 
 export default MemoSheet;

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../Reusable/AppText';
+
+type DetailRowProps = {
+  label: string;
+  /** A string is set in the value style. */
+  value: ReactNode;
+  /** Shown below, at full width. */
+  explanation?: string;
+};
+
+const DetailRow = ({label, value, explanation}: DetailRowProps) => (
+  <View style={styles.container}>
+    <View style={styles.row}>
+      <AppText isMuted>{label}</AppText>
+      {typeof value === 'string' ? (
+        <AppText variant="bodyStrong">{value}</AppText>
+      ) : (
+        value
+      )}
+    </View>
+    {explanation ? (
+      <AppText variant="small" isMuted>
+        {explanation}
+      </AppText>
+    ) : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    minHeight: 44,
+    justifyContent: 'center',
+    gap: 4,
+    paddingVertical: 8,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 2,
+  },
+});
+
+export default DetailRow;

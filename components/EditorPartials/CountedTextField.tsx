@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {radii} from '../../assets/tokens';
+import {useTheme} from '../../context/ThemeContext';
+import AppText from '../Reusable/AppText';
+import AppTextInput from '../Reusable/AppTextInput';
+import ErrorText from './ErrorText';
+
+type CountedTextFieldProps = {
+  /** The accessible name. */
+  label: string;
+  placeholder: string;
+  value: string;
+  /** In code points. A longer text shows an error; truncating it would lose part of a paste. */
+  maxLength: number;
+  autoFocus?: boolean;
+  onChangeText(text: string): void;
+};
+
+const CountedTextField = ({
+  label,
+  maxLength,
+  ...inputProps
+}: CountedTextFieldProps) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = [...inputProps.value].length;
+  const isTooLong = length > maxLength;
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.field,
+          {
+            backgroundColor: colors.background,
+            borderColor: isTooLong ? colors.error : validBorderColor,
+          },
+        ]}>
+        <AppTextInput
+          aria-label={label}
+          multiline
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+          {...inputProps}
+        />
+        <AppText
+          variant={length >= maxLength ? 'captionStrong' : 'caption'}
+          color={isTooLong ? colors.error : colors.textMuted}
+          isNumeric
+          style={styles.counter}>
+          {`${length} / ${maxLength}`}
+        </AppText>
+      </View>
+      {isTooLong && <ErrorText message={t('saved.tooLong', {maxLength})} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {gap: 6},
+  field: {
+    gap: 4,
+    paddingHorizontal: 14,
+    paddingTop: 12,
+    paddingBottom: 8,
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+  },
+  // The maximum keeps the whole field above the keyboard on a 568 dp screen.
+  input: {minHeight: 80, maxHeight: 140, textAlignVertical: 'top'},
+  counter: {alignSelf: 'flex-end'},
+});
+
+export default CountedTextField;
