@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
+import {createDeviceServices} from './services/device/createDeviceServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices();
+
+const PhoneApp = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,4 +1,4 @@
-/** Every method rejects when the store fails. Each call is atomic. */
+/** Every method rejects when the store fails. A call with up to 999 keys is atomic. */
 export type KeyValueStorage = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -1,4 +1,4 @@
 export type PhotoLibrary = {
-  /** `uri` is the result of view-shot's `captureRef` for a JPEG. Rejects on other failures. */
+  /** `uri` is view-shot's `tmpfile` result for a JPEG. Rejects on other failures. */
   savePhoto(uri: string): Promise<'saved' | 'permissionDenied'>;
 };
