@@ -22,3 +22,5 @@ export const useMapSurface = () => {
     retryTiles: () => setHasTileError(false),
   };
 };
+
+export type MapSurfaceState = ReturnType<typeof useMapSurface>;

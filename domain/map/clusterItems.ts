@@ -1,9 +1,18 @@
 import Supercluster from 'supercluster';
 import type {Coordinates} from '../../models/coordinates';
-import {getWorldSize} from './worldCamera';
+import {clamp} from '../clamp';
+import {fitCamera, STREET_ZOOM, type MapCamera} from './mapCamera';
+import {getWorldSize, MAX_ZOOM, type MapSize} from './worldCamera';
+
+/** dp. In a street, markers merge only when their touch targets would overlap. */
+const STREET_CLUSTER_RADIUS = 44;
+const OVERVIEW_CLUSTER_RADIUS = 88;
 
 /** One item, or several that are too close together to be drawn apart. */
 export type Cluster<Item> = {position: Coordinates; items: Item[]};
+
+export const getClusterRadius = (zoom: number): number =>
+  zoom > STREET_ZOOM - 1 ? STREET_CLUSTER_RADIUS : OVERVIEW_CLUSTER_RADIUS;
 
 /**
  * Groups the items that lie within `radius` dp of one another at `zoom`. It
@@ -40,4 +49,19 @@ export const clusterItems = <Item extends Coordinates>(
             : [properties.item],
       };
     });
+};
+
+/** The camera that shows a cluster's items apart; null when no zoom level can. */
+export const getExpansionCamera = (
+  items: Coordinates[],
+  currentZoom: number,
+  size: MapSize,
+): MapCamera | null => {
+  const fitted = fitCamera(items, size, MAX_ZOOM);
+  const zoom = clamp(fitted.zoom, currentZoom + 1, MAX_ZOOM);
+  const isInseparable =
+    currentZoom >= MAX_ZOOM ||
+    (zoom === MAX_ZOOM &&
+      clusterItems(items, zoom, getClusterRadius(zoom)).length === 1);
+  return isInseparable ? null : {center: fitted.center, zoom};
 };

@@ -16,6 +16,9 @@ import {
 /** North is always up. `zoom` is that of 256 dp tiles, and can be fractional. */
 export type MapCamera = {center: Coordinates; zoom: number};
 
+/** Shows about a dozen houses across a phone's screen, each with its number. */
+export const STREET_ZOOM = 19;
+
 /** The part of each axis that `fitCamera` fills; the rest holds markers and controls. */
 const FIT_RATIO = 0.6;
 

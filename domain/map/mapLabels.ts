@@ -2,7 +2,7 @@ import {degreesToRadians, radiansToDegrees} from '../geo/angles';
 import type {ScreenPoint} from '../geo/projection';
 
 /** Each label is one native view in react-native-svg. */
-export const MAX_STREET_LABEL_COUNT = 16;
+const MAX_STREET_LABEL_COUNT = 16;
 export const MAX_NUMBER_LABEL_COUNT = 160;
 
 const LABEL_GAP = 3;

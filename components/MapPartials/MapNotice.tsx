@@ -1,0 +1,88 @@
+import CloseIcon from 'lucide-static/icons/x.svg';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {radii, shadows} from '../../assets/tokens';
+import {useTheme} from '../../context/ThemeContext';
+import {useIsLargeText} from '../../context/useFontScale';
+import AppText from '../Reusable/AppText';
+import Button from '../Reusable/Button';
+import Card from '../Reusable/Card';
+import Icon, {type IconSource} from '../Reusable/Icon';
+import IconButton from '../Reusable/IconButton';
+
+const ICON_CIRCLE_SIZE = 36;
+
+export type Notice = {
+  icon: IconSource;
+  message: string;
+  action?: {label: string; onPress(): void};
+};
+
+type MapNoticeProps = {notices: Notice[]};
+
+/** Shows the first notice that the user has not closed. */
+const MapNotice = ({notices}: MapNoticeProps) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
+  const [closedMessages, setClosedMessages] = useState<string[]>([]);
+  const notice = notices.find(({message}) => !closedMessages.includes(message));
+  if (!notice) {
+    return null;
+  }
+
+  return (
+    <Card style={[styles.card, {borderColor: colors.border}]}>
+      {!isLargeText && (
+        <View style={[styles.iconCircle, {backgroundColor: colors.accentTint}]}>
+          <Icon source={notice.icon} size={18} color={colors.accent} />
+        </View>
+      )}
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        <AppText variant="smallStrong" aria-live="polite">
+          {notice.message}
+        </AppText>
+        {notice.action && (
+          <Button {...notice.action} isCompact style={styles.action} />
+        )}
+      </ScrollView>
+      <IconButton
+        icon={CloseIcon}
+        label={t('map.notice.dismiss')}
+        color={colors.textMuted}
+        onPress={() => setClosedMessages([...closedMessages, notice.message])}
+        style={styles.closeButton}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    maxHeight: '45%',
+    marginTop: 8,
+    paddingLeft: 12,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    boxShadow: shadows.floating,
+  },
+  iconCircle: {
+    width: ICON_CIRCLE_SIZE,
+    height: ICON_CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: 12,
+    marginRight: 12,
+    borderRadius: radii.pill,
+  },
+  content: {flexGrow: 1, justifyContent: 'center', gap: 8, paddingVertical: 11},
+  action: {alignSelf: 'flex-start', maxWidth: '100%'},
+  closeButton: {marginVertical: 8, marginRight: 2},
+});
+
+export default MapNotice;
