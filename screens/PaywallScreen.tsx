@@ -1,5 +1,78 @@
-import CurvedHeader from '../components/Reusable/CurvedHeader';
+import {useNavigation} from '@react-navigation/native';
+import CheckIcon from 'lucide-static/icons/check.svg';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SCREEN_MARGIN} from '../assets/tokens';
+import FeatureList from '../components/PaywallPartials/FeatureList';
+import PaywallHeader from '../components/PaywallPartials/PaywallHeader';
+import PaywallLinks from '../components/PaywallPartials/PaywallLinks';
+import PlanSection from '../components/PaywallPartials/PlanSection';
+import StoreMessage from '../components/PaywallPartials/StoreMessage';
+import HeaderScrollView from '../components/Reusable/HeaderScrollView';
+import NoticeCard from '../components/Reusable/NoticeCard';
+import {
+  purchasePlan,
+  restoreSubscription,
+  type StoreOutcome,
+} from '../redux/actions/billingActions';
+import {useStoreDispatch, useStoreSelector} from '../redux/hooks/storeHooks';
+import {selectIsSubscribed} from '../redux/slices/entitlementSlice';
 
-const PaywallScreen = () => <CurvedHeader title="Paywall" />;
+const PaywallScreen = () => {
+  const {t} = useTranslation();
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isSubscribed = useStoreSelector(selectIsSubscribed);
+  const isPurchasePending = useStoreSelector(
+    state => state.entitlement.isPurchasePending,
+  );
+  const [outcome, setOutcome] = useState<StoreOutcome | null>(
+    isPurchasePending ? 'pending' : null,
+  );
+
+  const showOutcome = async (operation: Promise<StoreOutcome | null>) => {
+    setOutcome(null);
+    setOutcome(await operation);
+  };
+
+  return (
+    <HeaderScrollView>
+      <PaywallHeader onClose={navigation.goBack} />
+      <View style={[styles.content, {paddingBottom: insets.bottom + 12}]}>
+        <FeatureList />
+        {isSubscribed ? (
+          <NoticeCard
+            icon={CheckIcon}
+            title={t('paywall.success.title')}
+            message={
+              outcome === 'restored'
+                ? t('paywall.outcome.restored')
+                : t('paywall.outcome.purchased')
+            }
+            actionLabel={t('paywall.success.continue')}
+            onAction={navigation.goBack}
+          />
+        ) : (
+          <>
+            <PlanSection
+              message={outcome && <StoreMessage outcome={outcome} />}
+              onSubscribe={plan => showOutcome(dispatch(purchasePlan(plan)))}
+            />
+            <PaywallLinks
+              onRestore={() => showOutcome(dispatch(restoreSubscription()))}
+            />
+          </>
+        )}
+      </View>
+    </HeaderScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: 12, paddingTop: 18, paddingHorizontal: SCREEN_MARGIN},
+});
 
 export default PaywallScreen;

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {radii} from '../../assets/tokens';
+import {useAnnouncement} from '../../utils/useAnnouncement';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
@@ -15,18 +16,22 @@ export type Notice = {
 };
 
 /** Explains a state of the app and offers the one action that follows from it. */
-const NoticeCard = ({icon, title, message, actionLabel, onAction}: Notice) => (
-  <Card style={styles.card}>
-    <IconBadge icon={icon} size={64} />
-    <AppText role="heading" variant="title" isCentered style={styles.title}>
-      {title}
-    </AppText>
-    <AppText isMuted isCentered>
-      {message}
-    </AppText>
-    <Button label={actionLabel} onPress={onAction} style={styles.button} />
-  </Card>
-);
+const NoticeCard = ({icon, title, message, actionLabel, onAction}: Notice) => {
+  useAnnouncement(title);
+
+  return (
+    <Card style={styles.card}>
+      <IconBadge icon={icon} size={64} />
+      <AppText role="heading" variant="title" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText isMuted isCentered>
+        {message}
+      </AppText>
+      <Button label={actionLabel} onPress={onAction} style={styles.button} />
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {

@@ -2,7 +2,6 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN} from '../../assets/tokens';
 import ThemeProvider from '../../context/ThemeProvider';
-import {useAnnouncement} from '../../utils/useAnnouncement';
 import NoticeCard, {type Notice} from './NoticeCard';
 
 type NoticeOverlayProps = Notice & {backgroundColor: string};
@@ -11,7 +10,6 @@ type NoticeOverlayProps = Notice & {backgroundColor: string};
 const NoticeOverlay = ({backgroundColor, ...notice}: NoticeOverlayProps) => {
   const insets = useSafeAreaInsets();
   const paddingVertical = Math.max(insets.top, insets.bottom) + SCREEN_MARGIN;
-  useAnnouncement(notice.title);
 
   return (
     <ScrollView

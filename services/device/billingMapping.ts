@@ -26,7 +26,7 @@ const formatTimestamp = (timeMs?: number | null): string | undefined =>
 export const mapProducts = (products: ProductOrSubscription[]): Product[] =>
   PLAN_IDS.flatMap(id => {
     const product = products.find(entry => entry.id === SKU_BY_PLAN[id]);
-    if (!product?.displayPrice) {
+    if (!product?.displayPrice || !product.currency) {
       return [];
     }
     const {displayPrice, price = null, currency} = product;

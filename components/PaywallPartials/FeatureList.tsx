@@ -1,0 +1,39 @@
+import BookmarkIcon from 'lucide-static/icons/bookmark.svg';
+import ImageIcon from 'lucide-static/icons/image.svg';
+import InfinityIcon from 'lucide-static/icons/infinity.svg';
+import MemoIcon from 'lucide-static/icons/message-square-text.svg';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../Reusable/AppText';
+import IconBadge from '../Reusable/IconBadge';
+
+const FEATURES = [
+  {name: 'unlimitedAr', icon: InfinityIcon},
+  {name: 'bookmarks', icon: BookmarkIcon},
+  {name: 'memos', icon: MemoIcon},
+  {name: 'sharing', icon: ImageIcon},
+] as const;
+
+const FeatureList = () => {
+  const {t} = useTranslation();
+
+  return (
+    <View style={styles.list}>
+      {FEATURES.map(({name, icon}) => (
+        <View key={name} style={styles.feature}>
+          <IconBadge icon={icon} size={34} borderRadius={10} />
+          <AppText variant="bodyStrong">
+            {t(`paywall.features.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {gap: 10, marginBottom: 8, paddingHorizontal: 6},
+  feature: {flexDirection: 'row', alignItems: 'center', gap: 12},
+});
+
+export default FeatureList;

@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../context/ServicesContext';
+import {resolveLanguage} from '../../domain/resolveLanguage';
+import AppText from '../Reusable/AppText';
+import SettingPicker from './SettingPicker';
+
+const LanguageOptions = () => {
+  const {t} = useTranslation();
+  const languageTags = useServices().systemSettings.getLanguageTags();
+  const language = t(
+    `settings.options.${resolveLanguage('auto', languageTags)}`,
+  );
+
+  return (
+    <>
+      <AppText isMuted>{t('settings.hints.language', {language})}</AppText>
+      <SettingPicker setting="language" />
+    </>
+  );
+};
+
+export default LanguageOptions;
