@@ -11,6 +11,8 @@ export const cachedTileSchema = v.object({
   fetchedAt: timestampSchema,
   expiresAt: timestampSchema,
   lastUsedAt: timestampSchema,
+  /** False while the tile lacks OpenStreetMap data. */
+  isComplete: v.boolean(),
   pointCount: v.number(),
   byteCount: v.number(),
   /** More than 1 only for a tile that is too large for one storage row. */

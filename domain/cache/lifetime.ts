@@ -1,6 +1,3 @@
-import type {LoadedTile} from '../../models/cachedTile';
-import {hasOsmData} from './mergeTiles';
-
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const CACHE_LIFETIME_DAYS = 30;
 const REFRESH_AGE_DAYS = 7;
@@ -16,16 +13,8 @@ export const createLifetime = (fetchedAtMs: number): Lifetime => ({
 export const isExpired = ({expiresAt}: Lifetime, nowMs: number): boolean =>
   nowMs >= Date.parse(expiresAt);
 
-/** True for a tile that is absent, lacks OpenStreetMap data or is older than `maxAgeMs`. */
-export const needsDownload = (
-  loadedTile: LoadedTile | null,
-  nowMs: number,
-  maxAgeMs = REFRESH_AGE_DAYS * DAY_MS,
-): boolean => {
-  if (!loadedTile || !hasOsmData(loadedTile.tile)) {
-    return true;
-  }
-  const ageMs = nowMs - Date.parse(loadedTile.fetchedAt);
+export const isStale = ({fetchedAt}: Lifetime, nowMs: number): boolean => {
+  const ageMs = nowMs - Date.parse(fetchedAt);
   // A negative age means that the clock was changed, so the real age is unknown.
-  return ageMs < 0 || ageMs > maxAgeMs;
+  return ageMs < 0 || ageMs > REFRESH_AGE_DAYS * DAY_MS;
 };

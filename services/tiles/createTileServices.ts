@@ -4,6 +4,7 @@ import {createGeocoderCache} from '../geocoding/geocoderCache';
 import {createGeocoderQueue} from '../geocoding/geocoderQueue';
 import type {Services} from '../interfaces/services';
 import {createRecordStore, type RecordFormat} from '../storage/recordStore';
+import {createAreaDownloader} from './areaDownloader';
 import {createDownloadScheduler} from './downloadScheduler';
 import {createNearbySceneLoader} from './nearbySceneLoader';
 import {createTileCache} from './tileCache';
@@ -19,8 +20,11 @@ const OFFLINE_AREA_FORMAT: RecordFormat<OfflineArea> = {
 
 /** Everything that supplies addresses: tiles, their cache, offline areas and the geocoder. */
 export const createTileServices = (services: Services) => {
-  const loadPinnedTileKeys = async (): Promise<Set<string>> =>
-    getPinnedTileKeys((await offlineAreaStore.loadRecords()).records);
+  const loadPinnedTileKeys = async (): Promise<Set<string>> => {
+    const downloadingKeys = areaDownloader.getActiveTileKeys();
+    const {records} = await offlineAreaStore.loadRecords();
+    return new Set([...getPinnedTileKeys(records), ...downloadingKeys]);
+  };
 
   const tileCache = createTileCache(services, loadPinnedTileKeys);
   const userStorage = createUserStorage(services.storage, tileCache);
@@ -31,6 +35,12 @@ export const createTileServices = (services: Services) => {
     tileCache,
     tileRepository,
   );
+  const areaDownloader = createAreaDownloader({
+    clock: services.clock,
+    tileCache,
+    tileDownloader,
+    offlineAreaStore,
+  });
   const geocoderCache = createGeocoderCache(services);
 
   return {
@@ -39,6 +49,7 @@ export const createTileServices = (services: Services) => {
     tileRepository,
     tileDownloader,
     offlineAreaStore,
+    areaDownloader,
     nearbySceneLoader: createNearbySceneLoader(
       tileRepository,
       createDownloadScheduler(services, tileRepository, tileDownloader),

@@ -1,13 +1,12 @@
 export type DownloadFailureReason =
-  /** No network, or no complete reply within the timeout. */
+  /** No network, a timeout or a cancelled request. */
   | 'unreachable'
   /** An error status, or a body that is malformed or reports an error. */
   | 'serverError'
   | 'replyTooLarge'
   /** More tiles need Overpass than one download may ask it for. */
   | 'overpassLimit'
-  | 'storageFull'
-  | 'cancelled';
+  | 'storageError';
 
 export class DownloadError extends Error {
   readonly reason: DownloadFailureReason;
@@ -18,5 +17,6 @@ export class DownloadError extends Error {
   }
 }
 
+/** Each network failure is a DownloadError, so any other error is the storage's. */
 export const getFailureReason = (error: unknown): DownloadFailureReason =>
-  error instanceof DownloadError ? error.reason : 'serverError';
+  error instanceof DownloadError ? error.reason : 'storageError';

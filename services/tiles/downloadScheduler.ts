@@ -1,4 +1,3 @@
-import {needsDownload} from '../../domain/cache/lifetime';
 import {createObservable} from '../../utils/observable';
 import type {Services} from '../interfaces/services';
 import {MIN_BACKOFF_MS} from './overpassClient';
@@ -10,7 +9,7 @@ const RETRY_DELAY_MS = MIN_BACKOFF_MS + 1000;
 
 /** Keeps a list of tiles loaded and fresh, with one download in flight. */
 export const createDownloadScheduler = (
-  {clock, isOnline}: Pick<Services, 'clock' | 'isOnline'>,
+  {isOnline}: Pick<Services, 'isOnline'>,
   tileRepository: TileRepository,
   tileDownloader: TileDownloader,
 ) => {
@@ -29,7 +28,7 @@ export const createDownloadScheduler = (
     const tileKeys = requiredKeys.filter(
       tileKey =>
         !attemptedKeys.includes(tileKey) &&
-        needsDownload(tileRepository.getLoadedTile(tileKey), clock.getTimeMs()),
+        tileRepository.needsDownload(tileKey),
     );
     return tileKeys[0] === requiredKeys[0] ? tileKeys.slice(0, 1) : tileKeys;
   };

@@ -28,7 +28,7 @@ export const sendRequest = async (
     abortError = new DownloadError(reason, message);
     controller.abort();
   };
-  const cancelRequest = () => abortRequest('cancelled', 'signal was aborted');
+  const cancelRequest = () => controller.abort();
 
   if (signal.aborted) {
     cancelRequest();

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import {preloadAddressFormats} from '../../domain/address/preloadAddressFormats';
+import {getTileBounds} from '../../domain/geo/tiles';
 import {createOverpassQuery} from '../../domain/osm/overpassQuery';
 import {readOsmElements} from '../../domain/osm/readOsmElements';
 import {splitIntoTiles} from '../../domain/osm/splitIntoTiles';
@@ -55,7 +57,7 @@ export const createOverpassClient = ({
 
   const requestTiles = async (tileKeys: string[], signal: AbortSignal) => {
     const query = createOverpassQuery(tileKeys, QUERY_TIMEOUT_S);
-    const reply = await sendRequest(
+    const pendingReply = sendRequest(
       httpClient,
       {
         method: 'POST',
@@ -65,6 +67,10 @@ export const createOverpassClient = ({
       },
       {timeoutMs: TIMEOUT_MS, maxReplyBytes: MAX_REPLY_BYTES, signal},
     );
+    // After the request has left, so that this work overlaps the wait for the reply.
+    const {north: lat, west: lng} = getTileBounds(tileKeys[0]);
+    const timer = setTimeout(() => preloadAddressFormats({lat, lng}), 0);
+    const reply = await pendingReply.finally(() => clearTimeout(timer));
     const {elements} = parseJsonReply(reply, replySchema);
     const fetchedAt = new Date(clock.getTimeMs()).toISOString();
     return splitIntoTiles(readOsmElements(elements, fetchedAt), tileKeys);

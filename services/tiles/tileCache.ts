@@ -1,5 +1,6 @@
 import {isExpired} from '../../domain/cache/lifetime';
 import {getTotalByteCount} from '../../domain/cache/cacheSize';
+import {hasOsmData} from '../../domain/cache/mergeTiles';
 import type {CachedTile, LoadedTile, CacheIndex} from '../../models/cachedTile';
 import {getByteCount} from '../../utils/byteCount';
 import {createObservable, type Observable} from '../../utils/observable';
@@ -117,6 +118,7 @@ export const createTileCache = (
       ...origin,
       tileKey: tile.tileKey,
       lastUsedAt: getTimestamp(),
+      isComplete: hasOsmData(tile),
       pointCount: tile.points.length,
       byteCount: getByteCount(body),
       rowCount: bodyRows.length,

@@ -58,7 +58,7 @@ export const createTileDownloader = (
     const stored = await tileCache.readTile(tileKey).catch(() => null);
     const partialTile = sharedCacheError ? stored?.tile ?? null : tile;
     return {
-      tileToSave: stored && hasOsmData(stored.tile) ? null : tile,
+      tileToSave: stored ? null : tile,
       incompleteTile: {tileKey, partialTile, sharedCacheError},
     };
   };

@@ -1,4 +1,5 @@
-import {isExpired} from '../../domain/cache/lifetime';
+import {isExpired, isStale} from '../../domain/cache/lifetime';
+import {hasOsmData} from '../../domain/cache/mergeTiles';
 import type {LoadedTile} from '../../models/cachedTile';
 import type {Tile} from '../../models/tile';
 import {createObservable} from '../../utils/observable';
@@ -14,6 +15,8 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
   const tiles = new Map<string, LoadedTile>();
   const pendingReads = new Map<string, Promise<LoadedTile | null>>();
   const retainers = new Set<{tileKeys: string[]}>();
+  /** Tiles in memory whose rows "Clear cache" removed. */
+  const clearedTiles = new WeakSet<LoadedTile>();
   const revision = createObservable(0);
 
   const getLoadedTile = (tileKey: string): LoadedTile | null => {
@@ -23,15 +26,18 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
       : null;
   };
 
+  const getUnretainedKeys = (): string[] => {
+    const retainedKeys = new Set(
+      [...retainers].flatMap(({tileKeys}) => tileKeys),
+    );
+    return [...tiles.keys()].filter(tileKey => !retainedKeys.has(tileKey));
+  };
+
   const addTiles = (loadedTiles: LoadedTile[]) => {
     for (const loadedTile of loadedTiles) {
       tiles.set(loadedTile.tile.tileKey, loadedTile);
     }
-    const retainedKeys = new Set(
-      [...retainers].flatMap(({tileKeys}) => tileKeys),
-    );
-    [...tiles.keys()]
-      .filter(tileKey => !retainedKeys.has(tileKey))
+    getUnretainedKeys()
       .slice(0, -MAX_UNRETAINED_TILE_COUNT)
       .forEach(tileKey => tiles.delete(tileKey));
     revision.setValue(revision.getValue() + 1);
@@ -52,6 +58,16 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
 
     /** Null when the tile is not in memory or has expired. */
     getLoadedTile,
+
+    needsDownload: (tileKey: string): boolean => {
+      const loadedTile = getLoadedTile(tileKey);
+      return (
+        !loadedTile ||
+        clearedTiles.has(loadedTile) ||
+        !hasOsmData(loadedTile.tile) ||
+        isStale(loadedTile, clock.getTimeMs())
+      );
+    },
 
     /** Those of `tileKeys` that are in memory. */
     getTiles: (tileKeys: string[]): Tile[] =>
@@ -79,13 +95,22 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
       );
     },
 
-    /** The tiles are usable at once, also if storing them fails, which resolves to false. */
-    saveTiles: async (loadedTiles: LoadedTile[]): Promise<boolean> => {
+    /** The tiles are usable at once, also if storing them fails. Never rejects. */
+    saveTiles: async (loadedTiles: LoadedTile[]): Promise<void> => {
       addTiles(loadedTiles);
-      const writes = await Promise.allSettled(
-        loadedTiles.map(tileCache.writeTile),
-      );
-      return writes.every(({status}) => status === 'fulfilled');
+      await Promise.allSettled(loadedTiles.map(tileCache.writeTile));
+    },
+
+    /** Keeps offline areas. A tile in use stays in memory until it is downloaded again. */
+    clearCache: async (): Promise<void> => {
+      await tileCache.removeUnpinnedTiles();
+      const index = await tileCache.loadIndex();
+      getUnretainedKeys().forEach(tileKey => tiles.delete(tileKey));
+      for (const [tileKey, loadedTile] of tiles) {
+        if (!index.has(tileKey)) {
+          clearedTiles.add(loadedTile);
+        }
+      }
     },
   };
 };

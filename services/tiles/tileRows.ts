@@ -5,6 +5,7 @@ import {
 } from '../../domain/cache/tileCodec';
 import {cachedTileSchema, type CachedTile} from '../../models/cachedTile';
 import type {Tile} from '../../models/tile';
+import {splitIntoBatches} from '../../utils/arrays';
 import type {KeyValueStorage} from '../interfaces/keyValueStorage';
 import {decodeRow, encodeRow} from '../storage/versionedRow';
 
@@ -56,10 +57,8 @@ export const createTileRows = (storage: KeyValueStorage) => ({
     const entryKeys = allKeys.filter(key => key.startsWith(ENTRY_PREFIX));
     const bodyKeys = allKeys.filter(key => key.startsWith(BODY_PREFIX));
     const entries: CachedTile[] = [];
-    for (let start = 0; start < entryKeys.length; start += READ_BATCH_SIZE) {
-      const rows = await storage.getMany(
-        entryKeys.slice(start, start + READ_BATCH_SIZE),
-      );
+    for (const keys of splitIntoBatches(entryKeys, READ_BATCH_SIZE)) {
+      const rows = await storage.getMany(keys);
       for (const row of Object.values(rows)) {
         const entry = decodeRow(ENTRY_FORMAT, row ?? '');
         if (entry.status === 'ok') {

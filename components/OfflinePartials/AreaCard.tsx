@@ -1,0 +1,102 @@
+import RefreshIcon from 'lucide-static/icons/refresh-cw.svg';
+import TrashIcon from 'lucide-static/icons/trash-2.svg';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SCREEN_MARGIN} from '../../assets/tokens';
+import {useTheme} from '../../context/ThemeContext';
+import {useIsLargeText} from '../../context/useFontScale';
+import type {AreaAvailability} from '../../domain/offline/areaSummary';
+import type {OfflineArea} from '../../models/offlineArea';
+import {refreshArea} from '../../redux/actions/offlineActions';
+import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
+import {areArraysEqual} from '../../utils/arrays';
+import AppText from '../Reusable/AppText';
+import Button from '../Reusable/Button';
+import Card from '../Reusable/Card';
+import AreaThumbnail from './AreaThumbnail';
+import DownloadProgress from './DownloadProgress';
+import {useAreaSummary} from './useAreaSummary';
+
+const EXPIRY_WARNING_DAYS = 7;
+
+const getTone = (availability: AreaAvailability) => {
+  if (availability.status !== 'available') {
+    return 'error';
+  }
+  return availability.remainingDays > EXPIRY_WARNING_DAYS
+    ? 'success'
+    : 'warning';
+};
+
+type AreaCardProps = {area: OfflineArea; onDelete(): void};
+
+const AreaCard = ({area, onDelete}: AreaCardProps) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const dispatch = useStoreDispatch();
+  const isLargeText = useIsLargeText();
+  const {name, contents, availability} = useAreaSummary(area);
+  const download = useStoreSelector(state => state.offlineAreas.download);
+  const isDownloading = download?.status === 'running';
+  const rowStyle = isLargeText ? styles.column : styles.row;
+  const cellStyle = !isLargeText && styles.cell;
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={rowStyle}>
+        <AreaThumbnail area={area} />
+        <View accessible style={[styles.texts, cellStyle]}>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="small" isMuted>
+            {contents}
+          </AppText>
+          <AppText variant="smallStrong" color={colors[getTone(availability)]}>
+            {availability.status === 'available'
+              ? t('offline.availability.available', {
+                  count: availability.remainingDays,
+                })
+              : t(`offline.availability.${availability.status}`)}
+          </AppText>
+        </View>
+      </View>
+      {isDownloading && areArraysEqual(download.tileKeys, area.tileKeys) ? (
+        <DownloadProgress progress={download.progress} isCompact />
+      ) : (
+        <View style={rowStyle}>
+          <Button
+            label={t('offline.refresh')}
+            icon={RefreshIcon}
+            variant="secondary"
+            isCompact
+            disabled={isDownloading}
+            onPress={() => dispatch(refreshArea(area))}
+            style={cellStyle}
+          />
+          <Button
+            label={t('common.delete')}
+            icon={TrashIcon}
+            variant="destructive"
+            isCompact
+            onPress={onDelete}
+            style={cellStyle}
+          />
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 14,
+    padding: 14,
+    marginHorizontal: SCREEN_MARGIN,
+    marginBottom: 12,
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  column: {gap: 12},
+  cell: {flex: 1},
+  texts: {gap: 2},
+});
+
+export default AreaCard;
