@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useNearbyTileLoading} from '../context/useNearbyScene';
 import {usePositionTracking} from '../context/usePosition';
 import ArScreen from '../screens/ArScreen';
 import MapScreen from '../screens/MapScreen';
@@ -16,6 +17,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 const TabNavigator = () => {
   usePositionTracking();
+  useNearbyTileLoading();
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>

@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 
 const SHORT_DURATION_MS = 3000;
 /** Long enough to read an error or to reach the action button. */
-const LONG_DURATION_MS = 8000;
+export const LONG_DURATION_MS = 8000;
 
 export type ToastContent = {
   kind: 'info' | 'success' | 'error';

@@ -1,6 +1,7 @@
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
 import AddressDetailSheet from './AddressDetailSheet';
 import AreaDownloadSheet from './AreaDownloadSheet';
+import ExportSheet from './ExportSheet';
 import FindSheet from './FindSheet';
 import MemoSheet from './MemoSheet';
 import SettingPickerSheet from './SettingPickerSheet';
@@ -14,6 +15,8 @@ const SheetHost = () => {
       return <AddressDetailSheet key={requestId} request={request} />;
     case 'areaDownload':
       return <AreaDownloadSheet key={requestId} request={request} />;
+    case 'export':
+      return <ExportSheet key={requestId} />;
     case 'find':
       return <FindSheet key={requestId} request={request} />;
     case 'memo':

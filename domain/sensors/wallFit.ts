@@ -12,7 +12,7 @@ const MIN_WALL_WIDTH_M = 0.5;
 const MIN_WALL_HEIGHT_M = 0.3;
 
 /** Candidate planes pass through each pair of this many samples. */
-const SEED_COUNT = 16;
+const SEED_COUNT = 24;
 
 /** The vertical plane `normal · point = offsetM`, relative to the camera. */
 export type Wall = {normal: LocalPoint; offsetM: number};

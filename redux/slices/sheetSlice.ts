@@ -36,7 +36,8 @@ export type SheetRequest =
   | MemoRequest
   | FindRequest
   | SettingPickerRequest
-  | AreaDownloadRequest;
+  | AreaDownloadRequest
+  | {kind: 'export'};
 
 type SheetState = {
   /** Stays set during the closing animation. */

@@ -7,6 +7,7 @@ import {
 import type {AppServices} from '../../services/createAppServices';
 import {arSlice} from '../slices/arSlice';
 import {bookmarksSlice} from '../slices/bookmarksSlice';
+import {deletionsSlice} from '../slices/deletionsSlice';
 import {entitlementSlice} from '../slices/entitlementSlice';
 import {launchSlice} from '../slices/launchSlice';
 import {memosSlice} from '../slices/memosSlice';
@@ -18,6 +19,7 @@ import {sheetSlice} from '../slices/sheetSlice';
 const rootReducer = combineSlices(
   arSlice,
   bookmarksSlice,
+  deletionsSlice,
   entitlementSlice,
   launchSlice,
   memosSlice,
