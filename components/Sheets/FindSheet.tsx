@@ -1,10 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {useNearbyScene} from '../../context/useNearbyScene';
+import {usePositionState} from '../../context/usePosition';
+import {toLocalPoint} from '../../domain/geo/localFrame';
 import type {FindRequest} from '../../redux/slices/sheetSlice';
+import FindStatus from '../FindPartials/FindStatus';
+import NumberSearchField from '../FindPartials/NumberSearchField';
+import ResultList from '../FindPartials/ResultList';
+import {useAddressSearch} from '../FindPartials/useAddressSearch';
+import {useFacingDeg} from '../FindPartials/useFacingDeg';
 import Sheet from './Sheet';
+
+const STATUS_WITHOUT_ADDRESSES = {
+  waiting: 'loading',
+  failed: 'loadFailed',
+  ok: 'noAddresses',
+} as const;
 
 type FindSheetProps = {request: FindRequest};
 
-const FindSheet = ({request}: FindSheetProps) => (
-  <Sheet title={request.kind}>{null}</Sheet>
-);
+const FindSheet = ({request}: FindSheetProps) => {
+  const {t} = useTranslation();
+  const {scene, status} = useNearbyScene();
+  const positionState = usePositionState();
+  const position =
+    positionState.status === 'ok' ? positionState.position : null;
+  const {facingDeg, sensorElement} = useFacingDeg(request.headingDeg);
+  const {query, setQuery, outcome} = useAddressSearch(scene, position);
+
+  const renderContent = () => {
+    if (!position) {
+      return (
+        <FindStatus
+          status={
+            positionState.status === 'waiting' ? 'locating' : 'noLocation'
+          }
+        />
+      );
+    }
+    // "No match" is true only once the user's own tile is loaded.
+    const canReportNoMatch = status === 'ok' && outcome?.kind === 'closest';
+    const hasResults =
+      outcome?.kind !== 'closest' && outcome?.results.length !== 0;
+    if (
+      !scene?.points.length ||
+      !outcome ||
+      !(hasResults || canReportNoMatch)
+    ) {
+      return <FindStatus status={STATUS_WITHOUT_ADDRESSES[status]} />;
+    }
+    return (
+      <ResultList
+        query={query.trim()}
+        outcome={outcome}
+        viewer={toLocalPoint(scene.frame, position)}
+        facingDeg={facingDeg}
+      />
+    );
+  };
+
+  return (
+    <Sheet
+      title={t('find.title')}
+      isFullHeight
+      header={<NumberSearchField query={query} onChangeQuery={setQuery} />}>
+      {renderContent()}
+      {sensorElement}
+    </Sheet>
+  );
+};
 
 export default FindSheet;

@@ -1,6 +1,7 @@
 import type {Address} from '../../models/addressPoint';
 import {formatHouseNumber, splitHouseNumberList} from './houseNumber';
 import {joinText} from './joinText';
+import {splitAround} from './splitAround';
 
 const MAX_PLATE_LENGTH = 12;
 
@@ -32,19 +33,6 @@ export const getPlateText = ({
 /** "17 Linden Street". */
 export const getAddressTitle = (address: Address): string =>
   address.shortAddress || address.fullAddress;
-
-/** The text before and after `part`, where `part` is not within a longer number. */
-const splitAround = (text: string, part: string): [string, string] | null => {
-  let index = part === '' ? -1 : text.indexOf(part);
-  while (index >= 0) {
-    const end = index + part.length;
-    if (!/\d/.test(text.charAt(index - 1) + text.charAt(end))) {
-      return [text.slice(0, index), text.slice(end)];
-    }
-    index = text.indexOf(part, index + 1);
-  }
-  return null;
-};
 
 /** The rest of the full address: "Bristol, BS5 6AB". Can be empty. */
 export const getAddressSubtitle = (address: Address): string => {

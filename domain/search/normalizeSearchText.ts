@@ -11,6 +11,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
+/** A run of digits, or of anything but digits, spaces and ASCII punctuation. */
+const TOKEN_PATTERN = /\d+|[^\s!-@[-`{-~]+/g;
+
 const foldUnicode = (text: string): string =>
   convertChomeToDigits(text)
     // Without the space, 12½ would decompose to 121/2.
@@ -27,12 +30,14 @@ const foldUnicode = (text: string): string =>
     .replace(/[\u00a1-\u00bf\u2000-\u206f−、。〈-】〒〜・]/g, ' ');
 
 /**
- * Lower-case words and numbers separated by single spaces, without accents or
- * punctuation: `31A` is `31 a`; `5-3`, `５ー３` and `5番3号` are `5 3`.
- * Apply it to both the query and the text that is searched.
+ * Lower-case words and numbers, without accents or punctuation: `31A` is `31`
+ * and `a`; `5-3`, `５ー３` and `5番3号` are `5` and `3`.
  */
-export const normalizeSearchText = (text: string): string =>
+export const tokenizeSearchText = (text: string): string[] =>
   (/[^ -~]/.test(text) ? foldUnicode(text) : text.toLowerCase())
     .replace(/'/g, '')
-    .match(/\d+|[^\s!-@[-`{-~]+/g)
-    ?.join(' ') ?? '';
+    .match(TOKEN_PATTERN) ?? [];
+
+/** The tokens joined by single spaces. Apply it to both the query and the searched text. */
+export const normalizeSearchText = (text: string): string =>
+  tokenizeSearchText(text).join(' ');

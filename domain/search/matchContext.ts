@@ -1,0 +1,96 @@
+import type {IndexedContext, IndexedStreet, SearchIndex} from './searchIndex';
+import {
+  isDigitToken,
+  isIdentifyingMatch,
+  isPartialMatch,
+  PARTICLES,
+  STREET_TYPES,
+} from './streetWords';
+
+/** What a query token is in an address, and its contribution to the score. */
+export const TOKEN_SCORES = {
+  unmatched: 0,
+  locality: 1,
+  partialStreet: 2,
+  street: 3,
+};
+
+export type StreetMatch = {
+  /** One of TOKEN_SCORES for each query token. */
+  tokenScores: number[];
+  /** For each word of the name, other than its type and particles, the tokens that identify it. */
+  nameTokenIndexes: number[][];
+  /** The query has the street's type, such as Road, or the street has none. */
+  hasType: boolean;
+};
+
+const matchStreet = (tokens: string[], {words}: IndexedStreet): StreetMatch => {
+  const tokenScores = tokens.map(() => TOKEN_SCORES.unmatched);
+  const nameTokenIndexes: number[][] = [];
+  let hasType = true;
+  words.forEach(word => {
+    const tokenIndexes = [];
+    for (let index = 0; index < tokens.length; index++) {
+      const isEqual = tokens[index] === word;
+      if (isEqual || isPartialMatch(tokens[index], word)) {
+        const score = isEqual
+          ? TOKEN_SCORES.street
+          : TOKEN_SCORES.partialStreet;
+        tokenScores[index] = Math.max(tokenScores[index], score);
+        if (isEqual || isIdentifyingMatch(tokens[index], word)) {
+          tokenIndexes.push(index);
+        }
+      }
+    }
+    if (STREET_TYPES.has(word)) {
+      hasType &&= tokenIndexes.length > 0;
+    } else if (!PARTICLES.has(word)) {
+      nameTokenIndexes.push(tokenIndexes);
+    }
+  });
+  return {tokenScores, nameTokenIndexes, hasType};
+};
+
+/**
+ * The texts whose presence in an address makes a token part of its locality. A
+ * short token needs a neighbour, so that `5` and `6a` do not match BS5 6AB.
+ */
+const listLocalityPatterns = (tokens: string[], index: number): string[] => {
+  const token = tokens[index];
+  if (token > '~') {
+    return [token];
+  }
+  if (token.length >= (isDigitToken(token) ? 5 : 3)) {
+    return [` ${token}`];
+  }
+  return [tokens.slice(index - 1, index + 1), tokens.slice(index, index + 2)]
+    .filter(pair => pair.length === 2)
+    .map(pair => ` ${pair.join(' ')} `);
+};
+
+/** Matches `tokens` against each street once, and returns the function that adds a context's locality. */
+export const createContextMatcher = (
+  searchIndex: SearchIndex,
+  tokens: string[],
+) => {
+  const streetMatches = searchIndex.streets.map(street =>
+    matchStreet(tokens, street),
+  );
+  const patterns = tokens.map((_, index) =>
+    listLocalityPatterns(tokens, index),
+  );
+  return (context: IndexedContext): StreetMatch => {
+    const {tokenScores, nameTokenIndexes, hasType} =
+      streetMatches[context.street.index];
+    const isInContext = (pattern: string) => context.text.includes(pattern);
+    return {
+      tokenScores: tokenScores.map((score, index) =>
+        score === TOKEN_SCORES.unmatched && patterns[index].some(isInContext)
+          ? TOKEN_SCORES.locality
+          : score,
+      ),
+      nameTokenIndexes,
+      hasType,
+    };
+  };
+};
