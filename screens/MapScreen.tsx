@@ -14,7 +14,7 @@ const MapScreen = () => {
 
   // A hidden map can crash on Android, so only the camera outlives a tab switch.
   return (
-    <View testID="mapScreen" style={styles.screen} onLayout={onLayout}>
+    <View testID="map-screen" style={styles.screen} onLayout={onLayout}>
       {isFocused && (
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}

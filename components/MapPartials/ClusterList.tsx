@@ -78,20 +78,23 @@ const styles = StyleSheet.create({
   card: {
     flexShrink: 1,
     maxHeight: '45%',
-    paddingLeft: 16,
-    paddingRight: 4,
     paddingVertical: 4,
     borderRadius: radii.panel,
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
-  header: {flexDirection: 'row', alignItems: 'center'},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 16,
+    paddingRight: 4,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingVertical: 10,
-    paddingRight: 12,
+    paddingHorizontal: 16,
   },
   title: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import BookmarkIcon from 'lucide-static/icons/bookmark.svg';
-import MemoIcon from 'lucide-static/icons/messages-square.svg';
+import MemoIcon from 'lucide-static/icons/message-square-text.svg';
 import {StyleSheet, View} from 'react-native';
 import {brandColors} from '../../assets/colors/colors';
 import AppText from '../Reusable/AppText';
@@ -7,31 +7,30 @@ import Icon from '../Reusable/Icon';
 import {MARKER_SHADOW, MARKER_SHADOW_MARGIN} from './markerLayout';
 
 const DIAMETER = 44;
+const ICON_SIZE = 12;
 
-const APPEARANCES = {
-  bookmark: {
-    icon: BookmarkIcon,
-    style: {backgroundColor: brandColors.plate, borderBottomRightRadius: 3},
-  },
-  memo: {
-    icon: MemoIcon,
-    style: {backgroundColor: brandColors.memo, borderBottomLeftRadius: 3},
-  },
-};
-
-type ClusterPinProps = {kind: keyof typeof APPEARANCES; count: number};
+type ClusterPinProps = {kind: 'bookmark' | 'memo' | 'item'; count: number};
 
 /**
- * Round and with an icon, so that the count is not read as a house number. The
- * two kinds point in opposite directions, so neither hides the other.
+ * Round and with icons, so that the count is not read as a house number. Memos
+ * point the opposite way to bookmarks, so that both show at one position.
  */
 const ClusterPin = ({kind, count}: ClusterPinProps) => (
-  <View style={[styles.pin, APPEARANCES[kind].style]}>
-    <Icon
-      source={APPEARANCES[kind].icon}
-      size={13}
-      color={brandColors.onPlate}
-    />
+  <View
+    testID="cluster-pin"
+    style={[styles.pin, kind === 'memo' ? styles.memoPin : styles.bookmarkPin]}>
+    <View style={styles.icons}>
+      {kind !== 'memo' && (
+        <Icon
+          source={BookmarkIcon}
+          size={ICON_SIZE}
+          color={brandColors.onPlate}
+        />
+      )}
+      {kind !== 'bookmark' && (
+        <Icon source={MemoIcon} size={ICON_SIZE} color={brandColors.onPlate} />
+      )}
+    </View>
     <AppText
       variant="captionStrong"
       color={brandColors.onPlate}
@@ -55,6 +54,9 @@ const styles = StyleSheet.create({
     borderColor: brandColors.onPlate,
     boxShadow: MARKER_SHADOW,
   },
+  bookmarkPin: {backgroundColor: brandColors.plate, borderBottomRightRadius: 3},
+  memoPin: {backgroundColor: brandColors.memo, borderBottomLeftRadius: 3},
+  icons: {flexDirection: 'row', marginTop: 2},
   count: {fontWeight: '800'},
 });
 

@@ -11,8 +11,10 @@ import {useIsAppVisible} from '../../utils/useIsAppVisible';
 import {useOrientation} from '../Reusable/useOrientation';
 import ClusterList from './ClusterList';
 import MapAttribution from './MapAttribution';
+import MapBackground from './MapBackground';
 import MapControls from './MapControls';
 import MapNotice from './MapNotice';
+import NoLocationNotice from './NoLocationNotice';
 import StatusBarScrim from './StatusBarScrim';
 import {useDestinationMarker} from './useDestinationMarker';
 import {useItemMarkers} from './useItemMarkers';
@@ -70,6 +72,14 @@ const FullMap = ({size, cameraMode, onCameraModeChange}: FullMapProps) => {
     items.length === 1 ? openItem(items[0]) : expandCluster(items),
   );
 
+  if (!control.isPositioned && !surface.isMapbox) {
+    return (
+      <>
+        <MapBackground size={size} isDark={isDark} />
+        <NoLocationNotice />
+      </>
+    );
+  }
   return (
     <>
       {sensorElement}

@@ -28,7 +28,7 @@ const MapAttribution = ({isMapbox}: MapAttributionProps) => {
 
   return (
     <>
-      <View style={styles.links}>
+      <View testID="map-attribution" style={styles.links}>
         {(isMapbox ? MAPBOX_LINKS : OUTLINE_MAP_LINKS).map(name => (
           <Touchable
             key={name}

@@ -8,18 +8,17 @@ import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import Button from '../Reusable/Button';
 import Card from '../Reusable/Card';
-import Icon, {type IconSource} from '../Reusable/Icon';
+import type {IconSource} from '../Reusable/Icon';
+import IconBadge from '../Reusable/IconBadge';
 import IconButton from '../Reusable/IconButton';
 
-const ICON_CIRCLE_SIZE = 36;
-
-export type Notice = {
+export type MapNoticeContent = {
   icon: IconSource;
   message: string;
   action?: {label: string; onPress(): void};
 };
 
-type MapNoticeProps = {notices: Notice[]};
+type MapNoticeProps = {notices: MapNoticeContent[]};
 
 /** Shows the first notice that the user has not closed. */
 const MapNotice = ({notices}: MapNoticeProps) => {
@@ -35,8 +34,8 @@ const MapNotice = ({notices}: MapNoticeProps) => {
   return (
     <Card style={[styles.card, {borderColor: colors.border}]}>
       {!isLargeText && (
-        <View style={[styles.iconCircle, {backgroundColor: colors.accentTint}]}>
-          <Icon source={notice.icon} size={18} color={colors.accent} />
+        <View style={styles.icon}>
+          <IconBadge icon={notice.icon} size={36} />
         </View>
       )}
       <ScrollView
@@ -46,7 +45,12 @@ const MapNotice = ({notices}: MapNoticeProps) => {
           {notice.message}
         </AppText>
         {notice.action && (
-          <Button {...notice.action} isCompact style={styles.action} />
+          <Button
+            {...notice.action}
+            variant="secondary"
+            isCompact
+            style={styles.action}
+          />
         )}
       </ScrollView>
       <IconButton
@@ -71,15 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadows.floating,
   },
-  iconCircle: {
-    width: ICON_CIRCLE_SIZE,
-    height: ICON_CIRCLE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginTop: 12,
-    marginRight: 12,
-    borderRadius: radii.pill,
-  },
+  icon: {marginTop: 12, marginRight: 12},
   content: {flexGrow: 1, justifyContent: 'center', gap: 8, paddingVertical: 11},
   action: {alignSelf: 'flex-start', maxWidth: '100%'},
   closeButton: {marginVertical: 8, marginRight: 2},

@@ -27,7 +27,7 @@ const MiniMap = ({position, orientation}: MiniMapProps) => {
     : 0;
 
   return (
-    <View testID="miniMapArea" style={styles.area} onLayout={onLayout}>
+    <View testID="mini-map-area" style={styles.area} onLayout={onLayout}>
       {area && sideLength >= MIN_SIDE_LENGTH && (
         // The map follows the app's theme, not that of the camera panels.
         <ThemeProvider>

@@ -31,7 +31,7 @@ const MiniMapDestination = ({camera, sideLength}: MiniMapDestinationProps) => {
 
   return (
     <View
-      testID="miniMapDestination"
+      testID="mini-map-destination"
       style={[
         styles.mark,
         {

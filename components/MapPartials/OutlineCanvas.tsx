@@ -10,18 +10,21 @@ import {
   getOffsetFromCenter,
   type WorldCamera,
 } from '../../domain/map/worldCamera';
+import type {Coordinates} from '../../models/coordinates';
 import OutlineLabels from './OutlineLabels';
 import OutlineShapes, {type OutlineLayerProps} from './OutlineShapes';
 
 type OutlineCanvasProps = OutlineLayerProps & {
   animatedCamera: SharedValue<WorldCamera>;
   hasLabels: boolean;
+  markerPositions: Coordinates[];
 };
 
 /** Drawn once for `camera`, then moved and scaled to follow `animatedCamera`. */
 const OutlineCanvas = ({
   animatedCamera,
   hasLabels,
+  markerPositions,
   ...layerProps
 }: OutlineCanvasProps) => {
   const {tiles, camera, size} = layerProps;
@@ -38,7 +41,9 @@ const OutlineCanvas = ({
       {tiles.length > 0 && (
         <Svg width={size.width} height={size.height}>
           <OutlineShapes {...layerProps} />
-          {hasLabels && <OutlineLabels {...layerProps} />}
+          {hasLabels && (
+            <OutlineLabels {...layerProps} markerPositions={markerPositions} />
+          )}
         </Svg>
       )}
     </Animated.View>

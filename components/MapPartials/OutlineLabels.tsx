@@ -3,7 +3,8 @@ import {getMapColors} from '../../assets/colors/mapColors';
 import {FONT_FAMILY} from '../../assets/tokens';
 import {useFontScale} from '../../context/useFontScale';
 import {drawMapLabels} from '../../domain/map/mapDrawing';
-import type {MapLabel} from '../../domain/map/mapLabels';
+import type {MapLabel} from '../../domain/map/mapLabel';
+import type {Coordinates} from '../../models/coordinates';
 import type {OutlineLayerProps} from './OutlineShapes';
 
 const FONT_SIZE = 11;
@@ -11,7 +12,15 @@ const MAX_FONT_SCALE = 1.5;
 /** From the middle of a line of text down to its baseline. */
 const BASELINE_OFFSET_EM = 0.35;
 
-const OutlineLabels = ({tiles, camera, size, isDark}: OutlineLayerProps) => {
+type OutlineLabelsProps = OutlineLayerProps & {markerPositions: Coordinates[]};
+
+const OutlineLabels = ({
+  tiles,
+  camera,
+  size,
+  isDark,
+  markerPositions,
+}: OutlineLabelsProps) => {
   const colors = getMapColors(isDark);
   const fontSize = FONT_SIZE * Math.min(useFontScale(), MAX_FONT_SCALE);
   const {streetLabels, numberLabels} = drawMapLabels(
@@ -19,6 +28,7 @@ const OutlineLabels = ({tiles, camera, size, isDark}: OutlineLayerProps) => {
     camera,
     size,
     fontSize,
+    markerPositions,
   );
 
   const renderLabel = ({text, x, y, angleDeg}: MapLabel, index: number) => (

@@ -5,6 +5,7 @@ import {useCachedTiles} from '../../context/useCachedTiles';
 import {addMargin} from '../../domain/map/mapCamera';
 import {getDrawnTileKeys} from '../../domain/map/mapDrawing';
 import type {MapSurfaceProps} from '../../services/interfaces/mapSurface';
+import {useStableArray} from '../../utils/useStableArray';
 import MapBackground from './MapBackground';
 import OutlineCanvas from './OutlineCanvas';
 import OutlineMarker from './OutlineMarker';
@@ -30,6 +31,9 @@ const OutlineMap = (props: MapSurfaceProps) => {
       [drawnCamera, canvasSize],
     ),
   );
+  const markerPositions = useStableArray(
+    markers.filter(({button}) => button).map(({position}) => position),
+  );
 
   return (
     <GestureDetector gesture={gesture}>
@@ -44,6 +48,7 @@ const OutlineMap = (props: MapSurfaceProps) => {
           size={canvasSize}
           isDark={isDark}
           hasLabels={isInteractive}
+          markerPositions={markerPositions}
         />
         {markers.map(marker => (
           <OutlineMarker

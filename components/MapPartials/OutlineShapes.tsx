@@ -5,10 +5,12 @@ import {drawMapShapes} from '../../domain/map/mapDrawing';
 import {MAX_ZOOM, type MapSize} from '../../domain/map/worldCamera';
 import type {Tile} from '../../models/tile';
 
-const ROAD_WIDTH_AT_MAX_ZOOM = 46;
+const ROAD_WIDTH_AT_MAX_ZOOM = 62;
 /** Less than 2, so that roads stay visible as the map zooms out. */
-const ROAD_WIDTH_RATIO_PER_ZOOM = 1.7;
+const ROAD_WIDTH_RATIO_PER_ZOOM = 1.8;
 const CASING_WIDTH = 2;
+/** Buildings are drawn again this far below, as a fraction of the road width, to suggest walls. */
+const WALL_HEIGHT_RATIO = 0.08;
 
 export type OutlineLayerProps = {
   tiles: Tile[];
@@ -42,6 +44,12 @@ const OutlineShapes = ({tiles, camera, size, isDark}: OutlineLayerProps) => {
         <Path d={shapes.service} strokeWidth={serviceWidth} />
         <Path d={shapes.road} strokeWidth={roadWidth} />
       </G>
+      <Path
+        d={shapes.buildings}
+        fill={colors.buildingOutline}
+        fillRule="evenodd"
+        transform={`translate(0 ${roadWidth * WALL_HEIGHT_RATIO})`}
+      />
       <Path
         d={shapes.buildings}
         fill={colors.building}

@@ -35,7 +35,7 @@ const UserLocation = ({hasCone, isDark}: UserLocationProps) => {
         </RadialGradient>
       </Defs>
       {hasCone && (
-        <Path testID="facingCone" d={CONE_PATH} fill={`url(#${gradientId})`} />
+        <Path testID="facing-cone" d={CONE_PATH} fill={`url(#${gradientId})`} />
       )}
       <Circle r={12} fill={colors.user} opacity={0.18} />
       <Circle

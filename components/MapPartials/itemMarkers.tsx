@@ -42,24 +42,30 @@ export const createMemoMarker = (
   button: {label: memo.text, onPress},
 });
 
+/** `item` stands for a mixture of bookmarks and memos. */
+const getClusterKind = (items: SavedItem[]) => {
+  if (items.every(isBookmark)) {
+    return 'bookmark';
+  }
+  return items.some(isBookmark) ? 'item' : 'memo';
+};
+
 /** "3 bookmarks". */
 export const getClusterTitle = (t: TFunction, items: SavedItem[]): string =>
-  t(isBookmark(items[0]) ? 'map.bookmarkCount' : 'map.memoCount', {
-    count: items.length,
-  });
+  t(`map.${getClusterKind(items)}Count`, {count: items.length});
 
 export const createClusterMarker = (
   t: TFunction,
   {position, items}: Cluster<SavedItem>,
   onPress: () => void,
 ): MapMarker => {
-  const kind = isBookmark(items[0]) ? 'bookmark' : 'memo';
+  const kind = getClusterKind(items);
   return {
     key: `cluster/${items[0].id}/${items.length}`,
     position,
     content: <ClusterPin kind={kind} count={items.length} />,
     anchor: MARKER_ANCHORS[kind === 'memo' ? 'bottomLeft' : 'bottomRight'],
-    zIndex: MARKER_Z_INDEXES[kind],
+    zIndex: MARKER_Z_INDEXES.cluster,
     button: {label: getClusterTitle(t, items), onPress},
   };
 };

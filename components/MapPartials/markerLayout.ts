@@ -6,7 +6,13 @@ export const MARKER_ANCHORS = {
 };
 
 /** The user's marker is lowest because on Android its transparent box takes presses. */
-export const MARKER_Z_INDEXES = {user: 1, memo: 2, bookmark: 3, emphasized: 4};
+export const MARKER_Z_INDEXES = {
+  user: 1,
+  memo: 2,
+  cluster: 3,
+  bookmark: 4,
+  emphasized: 5,
+};
 
 export const MARKER_SHADOW = '0px 1px 3px rgba(7, 18, 52, 0.35)';
 /** Keeps MARKER_SHADOW inside the marker's layout box. */

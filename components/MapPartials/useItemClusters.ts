@@ -1,11 +1,6 @@
 import {useMemo} from 'react';
-import {clusterItems} from '../../domain/map/clusterItems';
-import {
-  addMargin,
-  filterInBounds,
-  getVisibleBounds,
-  type MapCamera,
-} from '../../domain/map/mapCamera';
+import {clusterVisibleItems} from '../../domain/map/clusterItems';
+import {addMargin, type MapCamera} from '../../domain/map/mapCamera';
 import type {MapSize} from '../../domain/map/worldCamera';
 import type {SavedItem} from '../../models/savedItem';
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
@@ -13,7 +8,7 @@ import {selectAllBookmarks} from '../../redux/slices/bookmarksSlice';
 import {selectAllMemos} from '../../redux/slices/memosSlice';
 import {CAMERA_HYSTERESIS, useCameraHysteresis} from './useCameraHysteresis';
 
-/** The saved items in and just around the view. A cluster holds bookmarks or memos, never both. */
+/** The saved items in and just around the view. */
 export const useItemClusters = (
   camera: MapCamera,
   size: MapSize,
@@ -23,13 +18,14 @@ export const useItemClusters = (
   const memos = useStoreSelector(selectAllMemos);
   const cullingCamera = useCameraHysteresis(camera);
 
-  return useMemo(() => {
-    const bounds = getVisibleBounds(
-      cullingCamera,
-      addMargin(size, CAMERA_HYSTERESIS + radius),
-    );
-    return [bookmarks, memos].flatMap((items: SavedItem[]) =>
-      clusterItems(filterInBounds(items, bounds), cullingCamera.zoom, radius),
-    );
-  }, [bookmarks, memos, cullingCamera, size, radius]);
+  return useMemo(
+    () =>
+      clusterVisibleItems<SavedItem>(
+        [bookmarks, memos],
+        cullingCamera,
+        addMargin(size, CAMERA_HYSTERESIS + radius),
+        radius,
+      ),
+    [bookmarks, memos, cullingCamera, size, radius],
+  );
 };

@@ -61,6 +61,8 @@ export const useMapCamera = (
   return {
     camera,
     isFollowing,
+    /** False while there is no position, saved item or gesture to place the map by. */
+    isPositioned: camera !== WORLD_CAMERA,
     hasItems,
     setCamera,
     changeZoom: (zoomDelta: number) => {

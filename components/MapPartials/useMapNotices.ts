@@ -11,7 +11,7 @@ import {usePositionState} from '../../context/usePosition';
 import {getDrawnTileKeys, MIN_STREET_ZOOM} from '../../domain/map/mapDrawing';
 import type {MapSize} from '../../domain/map/worldCamera';
 import {useLocationProblem} from '../PermissionPartials/useLocationProblem';
-import type {Notice} from './MapNotice';
+import type {MapNoticeContent} from './MapNotice';
 import type {MapCameraControl} from './useMapCamera';
 import type {MapSurfaceState} from './useMapSurface';
 
@@ -37,7 +37,7 @@ const useAreTilesMissing = (tileKeys: string[]): boolean => {
   return isEmpty && hasDelayElapsed;
 };
 
-const useLocationNotice = (): Notice | null => {
+const useLocationNotice = (): MapNoticeContent | null => {
   const {t} = useTranslation();
   const problem = useLocationProblem();
   const {status} = usePositionState();
@@ -62,7 +62,7 @@ export const useMapNotices = (
   {isMapbox, isOnline, hasTileError, retryTiles}: MapSurfaceState,
   {camera, hasItems}: MapCameraControl,
   size: MapSize,
-): Notice[] => {
+): MapNoticeContent[] => {
   const {t} = useTranslation();
   const locationNotice = useLocationNotice();
   const areTilesMissing = useAreTilesMissing(

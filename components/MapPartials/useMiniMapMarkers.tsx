@@ -3,14 +3,25 @@ import {StyleSheet, View} from 'react-native';
 import {brandColors} from '../../assets/colors/colors';
 import type {MapCamera} from '../../domain/map/mapCamera';
 import type {MapSize} from '../../domain/map/worldCamera';
-import {isBookmark} from '../../models/savedItem';
+import {isBookmark, type SavedItem} from '../../models/savedItem';
 import type {MapMarker} from '../../services/interfaces/mapSurface';
 import {MARKER_ANCHORS, MARKER_Z_INDEXES} from './markerLayout';
 import {useItemClusters} from './useItemClusters';
 
 const CLUSTER_RADIUS = 14;
 
-/** Bookmarks and memos as miniature plates and bubbles, without text. */
+const createMarker = (item: SavedItem): MapMarker => {
+  const kind = isBookmark(item) ? 'bookmark' : 'memo';
+  return {
+    key: item.id,
+    position: item,
+    content: <View testID={`mini-map-${kind}`} style={styles[kind]} />,
+    anchor: MARKER_ANCHORS[kind === 'memo' ? 'bottomLeft' : 'center'],
+    zIndex: MARKER_Z_INDEXES[kind],
+  };
+};
+
+/** Miniature plates and bubbles: at most one of each for a cluster. */
 export const useMiniMapMarkers = (
   camera: MapCamera,
   size: MapSize,
@@ -19,16 +30,13 @@ export const useMiniMapMarkers = (
 
   return useMemo(
     () =>
-      clusters.map(({position, items: [item]}) => {
-        const kind = isBookmark(item) ? 'bookmark' : 'memo';
-        return {
-          key: item.id,
-          position,
-          content: <View testID={`miniMap-${kind}`} style={styles[kind]} />,
-          anchor: MARKER_ANCHORS[kind === 'memo' ? 'bottomLeft' : 'center'],
-          zIndex: MARKER_Z_INDEXES[kind],
-        };
-      }),
+      clusters
+        .flatMap(({items}) => [
+          items.find(isBookmark),
+          items.find(item => !isBookmark(item)),
+        ])
+        .filter(item => item !== undefined)
+        .map(createMarker),
     [clusters],
   );
 };

@@ -1,7 +1,13 @@
 import Supercluster from 'supercluster';
 import type {Coordinates} from '../../models/coordinates';
 import {clamp} from '../clamp';
-import {fitCamera, STREET_ZOOM, type MapCamera} from './mapCamera';
+import {
+  filterInBounds,
+  fitCamera,
+  getVisibleBounds,
+  STREET_ZOOM,
+  type MapCamera,
+} from './mapCamera';
 import {getWorldSize, MAX_ZOOM, type MapSize} from './worldCamera';
 
 /** dp. In a street, markers merge only when their touch targets would overlap. */
@@ -11,8 +17,10 @@ const OVERVIEW_CLUSTER_RADIUS = 88;
 /** One item, or several that are too close together to be drawn apart. */
 export type Cluster<Item> = {position: Coordinates; items: Item[]};
 
+const isStreetZoom = (zoom: number): boolean => zoom > STREET_ZOOM - 1;
+
 export const getClusterRadius = (zoom: number): number =>
-  zoom > STREET_ZOOM - 1 ? STREET_CLUSTER_RADIUS : OVERVIEW_CLUSTER_RADIUS;
+  isStreetZoom(zoom) ? STREET_CLUSTER_RADIUS : OVERVIEW_CLUSTER_RADIUS;
 
 /**
  * Groups the items that lie within `radius` dp of one another at `zoom`. It
@@ -49,6 +57,23 @@ export const clusterItems = <Item extends Coordinates>(
             : [properties.item],
       };
     });
+};
+
+/**
+ * Culls and clusters lists of different kinds of item. In a street each list is
+ * clustered on its own, so that a memo at a bookmarked door keeps its bubble.
+ */
+export const clusterVisibleItems = <Item extends Coordinates>(
+  lists: Item[][],
+  camera: MapCamera,
+  size: MapSize,
+  radius: number,
+): Cluster<Item>[] => {
+  const bounds = getVisibleBounds(camera, size);
+  const visibleLists = lists.map(items => filterInBounds(items, bounds));
+  return isStreetZoom(camera.zoom)
+    ? visibleLists.flatMap(items => clusterItems(items, camera.zoom, radius))
+    : clusterItems(visibleLists.flat(), camera.zoom, radius);
 };
 
 /** The camera that shows a cluster's items apart; null when no zoom level can. */

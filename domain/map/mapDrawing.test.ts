@@ -13,7 +13,7 @@ import {
   getDrawnTileKeys,
   MIN_STREET_ZOOM,
 } from './mapDrawing';
-import {MAX_NUMBER_LABEL_COUNT} from './mapLabels';
+import {MAX_NUMBER_LABEL_COUNT} from './placeMapLabels';
 
 const SIZE = {width: 400, height: 800};
 const CAMERA = {center: ORIGIN, zoom: 19};
@@ -40,8 +40,8 @@ const buildStreet = (id, ...vertices) => ({
 const buildPoint = (houseNumber, east, north) =>
   buildAddressPoint({houseNumber, ...offsetFromOrigin(east, north)});
 
-const drawLabels = (contents, camera = CAMERA) =>
-  drawMapLabels([buildTile(contents)], camera, SIZE, 11);
+const drawLabels = (contents, camera = CAMERA, markerPositions = []) =>
+  drawMapLabels([buildTile(contents)], camera, SIZE, 11, markerPositions);
 
 test('the canvas projection is within 0.1 dp of Web Mercator', () => {
   fc.assert(
@@ -116,6 +116,18 @@ describe('street names', () => {
     const streets = [buildStreet('way/1', [30, 30], [-30, -30])];
 
     expect(drawLabels({streets}).streetLabels[0].angleDeg).toBeCloseTo(-45);
+  });
+
+  test.each([20, -20])('keeps the name clear of a pin %d m east', east => {
+    const streets = [buildStreet('way/1', [-40, 0], [40, 0])];
+
+    const {streetLabels} = drawLabels({streets}, CAMERA, [
+      offsetFromOrigin(east, -5),
+    ]);
+
+    expect(Math.sign(streetLabels[0].x - SIZE.width / 2)).toBe(
+      -Math.sign(east),
+    );
   });
 
   test('omits the name of a street with no straight section long enough', () => {

@@ -1,10 +1,13 @@
+import type {Coordinates} from '../../models/coordinates';
 import type {Street, Tile} from '../../models/tile';
 import {getPlateText} from '../address/addressText';
 import type {ScreenPoint} from '../geo/projection';
 import {getTileBounds, getTileKeysInBounds} from '../geo/tiles';
 import {createCanvasProjection} from './canvasProjection';
 import {filterInBounds, getVisibleBounds, type MapCamera} from './mapCamera';
-import {placeMapLabels, type MapLabel} from './mapLabels';
+import type {MapLabel} from './mapLabel';
+import {placeMapLabels} from './placeMapLabels';
+import {getStreetLabelCandidates} from './streetLabelCandidates';
 import type {MapSize} from './worldCamera';
 
 /** Below this a phone's screen spans more tiles than can be read without a stall. */
@@ -76,6 +79,7 @@ export const drawMapLabels = (
   camera: MapCamera,
   size: MapSize,
   fontSize: number,
+  markerPositions: Coordinates[],
 ): {streetLabels: MapLabel[]; numberLabels: MapLabel[]} => {
   const {projectPoint, projectPath, isPathVisible} = createCanvasProjection(
     camera,
@@ -94,7 +98,15 @@ export const drawMapLabels = (
       const {x, y} = projectPoint(point.lng, point.lat);
       return {x, y, text: getPlateText(point), angleDeg: 0};
     });
-  const center = {x: size.width / 2, y: size.height / 2};
+  const markerPoints = markerPositions.map(({lng, lat}) =>
+    projectPoint(lng, lat),
+  );
 
-  return placeMapLabels(streets, numbers, center, fontSize);
+  return placeMapLabels(
+    streets.flatMap(street => getStreetLabelCandidates(street, fontSize)),
+    numbers,
+    markerPoints,
+    size,
+    fontSize,
+  );
 };

@@ -45,7 +45,15 @@ captureState('map-overview', async ({app, page}) => {
   await openMap({app, page});
   await page.getByRole('button', {name: 'Zoom out'}).click();
   await page.getByRole('button', {name: 'Zoom out'}).click();
-  await page.getByRole('button', {name: '3 bookmarks'}).waitFor();
+  await page.getByRole('button', {name: '6 saved items'}).waitFor();
+});
+
+captureState('map-destination', async ({app, page}) => {
+  await openMap({app, page});
+  await page.getByRole('button', {name: '23 Linden Street'}).click();
+  await page.getByRole('button', {name: 'Guide me there'}).click();
+  await page.getByRole('tab', {name: 'Map'}).click();
+  await page.getByRole('button', {name: 'Show my location'}).click();
 });
 
 captureState('map-no-location', async ({app, page}) => {
@@ -55,7 +63,7 @@ captureState('map-no-location', async ({app, page}) => {
 
 captureState('map-no-fix', async ({app, page}) => {
   await openMap({app, page}, {rows: {}, simulator: {hasFix: false}});
-  await page.getByRole('button', {name: 'Dismiss message'}).waitFor();
+  await page.getByRole('button', {name: 'Location settings'}).waitFor();
 });
 
 captureState('map-offline', async ({app, page}) => {
