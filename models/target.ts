@@ -21,4 +21,8 @@ export type Target = {
   matchDistanceM: number;
   /** "Could also be": at most two, most likely first. Empty when unambiguous. */
   alternatives: AddressPoint[];
+  /** Id of the address or the unnumbered building that the ray meets, for hysteresis. */
+  candidateId: string | null;
+  /** The range to use when the ray meets neither the ground nor a wall. */
+  steadyDistanceM: number;
 };

@@ -1,42 +1,98 @@
-import type {Range, Target} from '../../models/target';
-import {clamp} from '../clamp';
-import {degreesToRadians} from '../geo/angles';
+import type {Target} from '../../models/target';
 import {projectAlongHeading} from '../geo/geodesy';
+import {toLocalPoint, type LocalPoint} from '../geo/localFrame';
 import type {Scene} from '../scene/buildScene';
-import {findNearestAddresses} from '../scene/sceneQueries';
+import {getPolygonDistanceM} from '../scene/polygon';
 import type {Aim} from './aim';
+import {needsAlternatives, selectAlternatives} from './alternatives';
+import type {Candidate, WallHit} from './candidate';
+import {findPointMatches, MAX_MATCH_DISTANCE_M} from './nearestMatch';
+import {getRange, INITIAL_STEADY_DISTANCE_M, isRangeSteady} from './range';
+import {rankCandidates} from './rankCandidates';
 
-const getRange = (aim: Aim, previousTarget: Target | null): Range => {
-  if (aim.manualDistanceM !== null) {
-    return {distanceM: aim.manualDistanceM, method: 'manual'};
+type Match = Pick<Target, 'point' | 'matchDistanceM'>;
+type Answer = Match & Pick<Target, 'alternatives'>;
+
+const NO_ANSWER: Answer = {point: null, matchDistanceM: 0, alternatives: []};
+
+/** The address of the wall that is met, else the one nearest to `targetPoint`. */
+const findMatch = (
+  scene: Scene,
+  targetPoint: LocalPoint,
+  hit: WallHit | null,
+): Match => {
+  if (hit) {
+    return {
+      point: hit.point,
+      matchDistanceM: hit.point
+        ? getPolygonDistanceM(hit.building.walls, targetPoint)
+        : 0,
+    };
   }
-  if (aim.measuredDistanceM !== null) {
-    return {distanceM: aim.measuredDistanceM, method: 'measured'};
-  }
-  const distanceM =
-    aim.pitchDeg < 0
-      ? aim.eyeHeightM / Math.tan(degreesToRadians(-aim.pitchDeg))
-      : previousTarget?.range.distanceM ?? 15;
-  return {distanceM: clamp(distanceM, 1, 100), method: 'estimated'};
+  const [nearest] = findPointMatches(scene, targetPoint, MAX_MATCH_DISTANCE_M);
+  return {
+    point: nearest?.point ?? null,
+    matchDistanceM: nearest?.distanceM ?? 0,
+  };
 };
 
+const findAnswer = (
+  scene: Scene,
+  targetPoint: LocalPoint,
+  candidates: Candidate[],
+  previousTarget: Target | null,
+): Answer => {
+  const match = findMatch(scene, targetPoint, candidates[0]?.hit ?? null);
+  const alternatives = needsAlternatives(
+    match.point,
+    candidates,
+    previousTarget,
+  )
+    ? selectAlternatives(
+        scene,
+        targetPoint,
+        match.point,
+        candidates,
+        previousTarget?.alternatives ?? [],
+      )
+    : NO_ANSWER.alternatives;
+  return {...match, alternatives};
+};
+
+/** What the reticle shows. `previousTarget` is the last result, or null after a reset. */
 export const selectTarget = (
   scene: Scene | null,
   aim: Aim,
   previousTarget: Target | null,
 ): Target => {
-  const range = getRange(aim, previousTarget);
+  const candidates =
+    scene && aim.manualDistanceM === null
+      ? rankCandidates(scene, aim, previousTarget)
+      : [];
+  const wallDistanceM = candidates[0]?.hit?.distanceM ?? Infinity;
+  const steadyDistanceM =
+    previousTarget?.steadyDistanceM ?? INITIAL_STEADY_DISTANCE_M;
+  const range = getRange(aim, wallDistanceM, steadyDistanceM);
   const position = projectAlongHeading(
     aim.position,
     aim.headingDeg,
     range.distanceM,
   );
-  const [match] = scene ? findNearestAddresses(scene, position, 15, 1) : [];
+  const answer = scene
+    ? findAnswer(
+        scene,
+        toLocalPoint(scene.frame, position),
+        candidates,
+        previousTarget,
+      )
+    : NO_ANSWER;
   return {
+    ...answer,
     range,
     position,
-    point: match?.point ?? null,
-    matchDistanceM: match?.distanceM ?? 0,
-    alternatives: [],
+    candidateId: candidates[0]?.id ?? null,
+    steadyDistanceM: isRangeSteady(range, aim, wallDistanceM)
+      ? range.distanceM
+      : steadyDistanceM,
   };
 };

@@ -1,0 +1,36 @@
+import type {AddressPoint} from '../../models/addressPoint';
+import type {LocalPoint} from '../geo/localFrame';
+import {findWallSite} from '../scene/addressSites';
+import type {Building} from '../scene/buildings';
+import type {Scene} from '../scene/buildScene';
+import {translatePoint} from '../scene/planar';
+import type {Span} from './sector';
+
+/** What a ray meets. `point` is null for an unnumbered building. */
+export type WallHit = {
+  building: Building;
+  point: AddressPoint | null;
+  distanceM: number;
+};
+
+/** One possible answer, and the share of the votes for it. `hit` is null for "no mapped wall". */
+export type Candidate = {id: string | null; hit: WallHit | null; share: number};
+
+/** Equal for hits that give the same answer. */
+export const getCandidateId = (hit: WallHit | null): string | null =>
+  hit && (hit.point ?? hit.building).id;
+
+/** `span` is of the line from `origin` along `direction`. */
+export const createWallHit = (
+  scene: Scene,
+  origin: LocalPoint,
+  direction: LocalPoint,
+  {building, entryM}: Span,
+): WallHit => {
+  const site = findWallSite(
+    scene,
+    building,
+    translatePoint(origin, direction, entryM),
+  );
+  return {building, point: site?.point ?? null, distanceM: entryM};
+};

@@ -1,0 +1,60 @@
+import type {Range} from '../../models/target';
+import {clamp} from '../clamp';
+import {degreesToRadians} from '../geo/angles';
+import type {Aim} from './aim';
+
+const MIN_RANGE_M = 1;
+export const MAX_RANGE_M = 100;
+
+/** About the far side of a street. */
+export const INITIAL_STEADY_DISTANCE_M = 15;
+
+/** Above this pitch, 1° changes the ground distance by more than a quarter. */
+const MAX_STEADY_PITCH_DEG = -5;
+
+/** Distance to where the camera axis meets level ground; Infinity at or above the horizon. */
+export const getGroundDistanceM = (
+  eyeHeightM: number,
+  pitchDeg: number,
+): number =>
+  pitchDeg < 0 ? eyeHeightM / Math.tan(degreesToRadians(-pitchDeg)) : Infinity;
+
+const createRange = (distanceM: number, method: Range['method']): Range => ({
+  distanceM: clamp(distanceM, MIN_RANGE_M, MAX_RANGE_M),
+  method,
+});
+
+/** `wallDistanceM` is the distance to the mapped wall aimed at; Infinity when there is none. */
+export const getRange = (
+  aim: Aim,
+  wallDistanceM: number,
+  steadyDistanceM: number,
+): Range => {
+  if (aim.manualDistanceM !== null) {
+    return createRange(aim.manualDistanceM, 'manual');
+  }
+  if (aim.measuredDistanceM !== null) {
+    return createRange(aim.measuredDistanceM, 'measured');
+  }
+  const distanceM = Math.min(
+    getGroundDistanceM(aim.eyeHeightM, aim.pitchDeg),
+    wallDistanceM,
+  );
+  return createRange(
+    distanceM === Infinity ? steadyDistanceM : distanceM,
+    'estimated',
+  );
+};
+
+/**
+ * False for a ground distance near the horizon, which sweeps out to
+ * MAX_RANGE_M whenever the phone is raised and so must not be remembered.
+ */
+export const isRangeSteady = (
+  range: Range,
+  aim: Aim,
+  wallDistanceM: number,
+): boolean =>
+  range.method !== 'estimated' ||
+  range.distanceM >= wallDistanceM ||
+  aim.pitchDeg <= MAX_STEADY_PITCH_DEG;
