@@ -37,6 +37,8 @@ export const addressPointSchema = v.object({
   tileKey: v.string(),
   /** True when the position is a mapped entrance. */
   isEntrance: v.optional(v.boolean()),
+  /** Where else in its building this address is mapped, for a building with several numbers. */
+  repeatPositions: v.optional(v.array(coordinatesSchema)),
   /** Present only when `houseNumber` is a range: 2 makes `10-14` mean 10, 12 and 14. */
   rangeStep: v.optional(v.number()),
   /** Equal for all survey points around one Japanese block. */

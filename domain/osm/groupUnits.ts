@@ -21,38 +21,40 @@ const isPossibleUnit = (address: OsmAddress): boolean =>
   address.rangeStep === undefined &&
   getBaseNumber(address.formatted.houseNumber) >= 0;
 
-/** Single-linkage clusters: each member is within the maximum spacing of another. */
+/** Each stack starts with its centre, and every other member is within the maximum spacing of it. */
 const findStacks = (addresses: OsmAddress[]): OsmAddress[][] => {
   const frame = createLocalFrame(addresses[0].position);
-  const remaining = new Set(
-    addresses.map(address => ({
-      address,
-      point: toLocalPoint(frame, address.position),
-      baseNumber: getBaseNumber(address.formatted.houseNumber),
-    })),
+  const points = addresses.map(({position}) => toLocalPoint(frame, position));
+  const baseNumbers = addresses.map(({formatted}) =>
+    getBaseNumber(formatted.houseNumber),
   );
-  const stacks: OsmAddress[][] = [];
-  remaining.forEach(seed => {
-    remaining.delete(seed);
-    const stack = [seed];
-    for (let index = 0; index < stack.length; index++) {
-      const {point, baseNumber} = stack[index];
-      remaining.forEach(other => {
-        const spacingM = Math.hypot(
-          other.point.east - point.east,
-          other.point.north - point.north,
-        );
-        const isSameBase = other.baseNumber === baseNumber;
-        if (
-          spacingM <= (isSameBase ? MAX_SAME_BASE_SPACING_M : MAX_SPACING_M)
-        ) {
-          remaining.delete(other);
-          stack.push(other);
-        }
-      });
+  const isNear = (a: number, b: number) =>
+    Math.hypot(
+      points[a].east - points[b].east,
+      points[a].north - points[b].north,
+    ) <=
+    (baseNumbers[a] === baseNumbers[b]
+      ? MAX_SAME_BASE_SPACING_M
+      : MAX_SPACING_M);
+  const candidateStacks = addresses
+    .map((center, centerIndex) =>
+      [center].concat(
+        addresses.filter(
+          (_, index) => index !== centerIndex && isNear(centerIndex, index),
+        ),
+      ),
+    )
+    .sort((a, b) => b.length - a.length || compareIds(a[0], b[0]));
+
+  const unassigned = new Set(addresses);
+  const stacks = [];
+  for (const candidate of candidateStacks) {
+    if (unassigned.has(candidate[0])) {
+      const stack = candidate.filter(address => unassigned.has(address));
+      stack.forEach(address => unassigned.delete(address));
+      stacks.push(stack);
     }
-    stacks.push(stack.map(({address}) => address).sort(compareIds));
-  });
+  }
   return stacks;
 };
 

@@ -108,11 +108,16 @@ const mergeCluster = (cluster: Cluster): OsmAddress => {
   const {parts, countryCode} = getMostComplete(cluster);
   const houseName = building?.parts.houseName ?? parts.houseName;
   const units = Array.from(new Set(cluster.flatMap(listUnits)));
+  const repeatPositions = cluster
+    .slice(1)
+    .filter(({outlineId}) => outlineId)
+    .map(({position}) => position);
   return {
     ...cluster[0],
     id: (building ?? cluster[0]).id,
     formatted: formatAddress({...parts, houseName}, countryCode),
     units: units.length > 1 ? sortHouseNumbers(units) : undefined,
+    repeatPositions: repeatPositions.length > 0 ? repeatPositions : undefined,
     rangeStep: cluster.find(({rangeStep}) => rangeStep)?.rangeStep,
   };
 };

@@ -35,6 +35,7 @@ export type OsmAddress = {
   /** The `addr:unit` tag. */
   unit?: string;
   units?: string[];
+  repeatPositions?: Coordinates[];
   rangeStep?: number;
 };
 

@@ -12,7 +12,15 @@ import {readStreet} from './readStreet';
 export type OsmData = Pick<Tile, 'points' | 'outlines' | 'streets'>;
 
 const createAddressPoint = (
-  {id, kind, position, formatted, units, rangeStep}: OsmAddress,
+  {
+    id,
+    kind,
+    position,
+    formatted,
+    units,
+    repeatPositions,
+    rangeStep,
+  }: OsmAddress,
   fetchedAt: string,
 ): AddressPoint => ({
   id,
@@ -24,6 +32,7 @@ const createAddressPoint = (
   shortAddress: formatted.shortAddress,
   fullAddress: formatted.fullAddress,
   units,
+  repeatPositions,
   rangeStep,
   isEntrance: kind === 'mainEntrance' || kind === 'entrance' || undefined,
   isApproximate: kind === 'interpolated' || undefined,

@@ -79,13 +79,18 @@ export const createContextMatcher = (
   const patterns = tokens.map((_, index) =>
     listLocalityPatterns(tokens, index),
   );
+  // The B of postcode B1846 is not the initial of a street.
+  const isPostcodeLetter = tokens.map((token, index) =>
+    /^[a-z] \d{4}$/.test(`${token} ${tokens[index + 1]}`),
+  );
   return (context: IndexedContext): StreetMatch => {
     const {tokenScores, nameTokenIndexes, hasType} =
       streetMatches[context.street.index];
     const isInContext = (pattern: string) => context.text.includes(pattern);
     return {
       tokenScores: tokenScores.map((score, index) =>
-        score === TOKEN_SCORES.unmatched && patterns[index].some(isInContext)
+        (score === TOKEN_SCORES.unmatched || isPostcodeLetter[index]) &&
+        patterns[index].some(isInContext)
           ? TOKEN_SCORES.locality
           : score,
       ),

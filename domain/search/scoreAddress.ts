@@ -34,8 +34,13 @@ const isNumberContinued = (
   tokens: string[],
   {start, end}: NumberSpan,
   street: IndexedStreet,
+  {tokenScores}: StreetMatch,
 ): boolean => {
-  if (end === start || end === tokens.length) {
+  if (
+    tokenScores[end] === TOKEN_SCORES.locality ||
+    end === start ||
+    end === tokens.length
+  ) {
     return false;
   }
   if (isDigitToken(tokens[end])) {
@@ -61,7 +66,10 @@ const canIgnoreUnmatchedTokens = (
   if (span.score !== NUMBER_SCORES.exact) {
     return false;
   }
-  if (isNumberContinued(tokens, span, street) && !isDigitToken(tokens[end])) {
+  if (
+    isNumberContinued(tokens, span, street, match) &&
+    !isDigitToken(tokens[end])
+  ) {
     return false;
   }
   if (street.words.length === 0) {
@@ -95,7 +103,7 @@ export const scoreAddress = (
       score += NUMBER_TOKEN_SCORE;
     } else if (
       tokenScore === TOKEN_SCORES.unmatched ||
-      (index === span.end && isNumberContinued(tokens, span, street))
+      (index === span.end && isNumberContinued(tokens, span, street, match))
     ) {
       hasUnmatchedToken = true;
     } else {
