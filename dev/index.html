@@ -2,29 +2,18 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta
-      name="viewport"
-      content="width=device-width, initial-scale=1, minimum-scale=1, viewport-fit=cover" />
-    <title>Doorplate</title>
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Doorplate preview</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./fonts.css" />
-    <style>
-      #root {
-        position: fixed;
-        inset: 0;
-        display: flex;
-        overflow: clip;
-        user-select: none;
-      }
-
-      /* A phone's scroll indicators take no space. */
-      * {
-        scrollbar-width: none;
-      }
-    </style>
+    <link rel="stylesheet" href="./panel/page.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
-    <div id="root"></div>
-    <script type="module" src="./main.tsx"></script>
+    <iframe title="Doorplate" src="/app.html"></iframe>
+    <button id="panel-toggle" popovertarget="panel">Simulator</button>
+    <aside id="panel" aria-label="Simulator" popover></aside>
+    <output id="system-notice"></output>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

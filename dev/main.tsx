@@ -1,11 +1,24 @@
 import {createRoot} from 'react-dom/client';
 import App from '../App';
-import {installTestHooks} from './simulator/testHooks';
+import {installAppVisibility} from './simulator/appVisibility';
+import {deviceOutput} from './simulator/deviceOutput';
+import {installPoseControls} from './simulator/poseControls';
+import {applySeed} from './simulator/seed';
+import {simulator, updateSimulator} from './simulator/simulator';
 import {installTextScaling} from './simulator/textScaling';
 import {createStandInServices} from './standIns/createStandInServices';
+import {database} from './standIns/storage';
+import {followPosition} from './street/nearbyStreet';
 
-await installTestHooks();
+await applySeed();
+await followPosition();
+installAppVisibility();
+installPoseControls();
 installTextScaling();
+
+Object.assign(window, {
+  testHooks: {simulator, updateSimulator, deviceOutput, database},
+});
 
 createRoot(document.getElementById('root')!).render(
   <App services={createStandInServices()} />,

@@ -1,11 +1,15 @@
 import {resolve} from 'node:path';
 import react from '@vitejs/plugin-react';
-import {defineConfig} from 'vite';
-import {createFakeServerPlugin} from './vite/fakeServerPlugin.mjs';
+import {defineConfig, runnerImport} from 'vite';
 import {createSvgPlugin} from './vite/svgPlugin.mjs';
 import {createWorkletsPlugin} from './vite/workletsPlugin.mjs';
 
 const root = import.meta.dirname;
+
+// Node cannot import TypeScript itself.
+const {
+  module: {createFakeServerPlugin},
+} = await runnerImport(resolve(root, 'server/fakeServerPlugin.ts'));
 
 // The `.web` extensions select the libraries' own browser files.
 const extensions = [

@@ -1,18 +1,26 @@
 import {createObservable, type Observable} from '../../utils/observable';
-import {DEMO_POSES} from '../demoTown/poses';
+import {previewArea} from './previewArea';
 import {createInitialState, type SimulatorState} from './simulatorState';
 
-const STORAGE_KEY = 'simulator';
+const STORAGE_KEY = `simulator:${previewArea.name}`;
 
-const readState = (): SimulatorState => ({
-  ...createInitialState(DEMO_POSES.terrace),
-  ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+export const INITIAL_STATE = createInitialState(
+  Object.values(previewArea.poses)[0],
+);
+
+const parseState = (json: string | null): SimulatorState => ({
+  ...INITIAL_STATE,
+  ...JSON.parse(json ?? '{}'),
 });
 
-const state = createObservable(readState());
+const state = createObservable(parseState(localStorage.getItem(STORAGE_KEY)));
 
 // The panel and the app are separate documents that share localStorage.
-window.addEventListener('storage', () => state.setValue(readState()));
+window.addEventListener('storage', ({key, newValue}) => {
+  if (key === STORAGE_KEY) {
+    state.setValue(parseState(newValue));
+  }
+});
 
 export const simulator: Observable<SimulatorState> = state;
 

@@ -21,7 +21,6 @@ export const SIMULATOR_OPTIONS = {
   /** The user's answer to each system permission prompt. */
   promptAnswer: ['granted', 'approximate', 'denied', 'blocked'],
   billing: BILLING_SCENARIOS,
-  languageTag: ['en-GB', 'en-US', 'ja-JP', 'es-ES', 'de-DE'],
 } as const;
 
 export type OptionName = keyof typeof SIMULATOR_OPTIONS;
@@ -32,7 +31,9 @@ export type SimulatorState = Pose & {
   hasFix: boolean;
   accuracyM: number;
   isWallDetectionOn: boolean;
+  isInBackground: boolean;
   clockOffsetMs: number;
+  languageTag: string;
   fontScale: number;
 };
 
@@ -55,6 +56,7 @@ export const createInitialState = (pose: Pose): SimulatorState => ({
   photoPermission: 'granted',
   promptAnswer: 'granted',
   billing: 'none',
+  isInBackground: false,
   clockOffsetMs: 0,
   languageTag: 'en-GB',
   fontScale: 1,

@@ -4,9 +4,11 @@ import {observeSimulator} from './simulator';
 type Font = (typeof typography)[keyof typeof typography];
 
 // react-native-web ignores maxFontSizeMultiplier, so the caps are repeated here.
-const CAP_RULES = `
-  [data-testid="memo-bubble"] * { --max-scale: 1.3 !important; }
-`;
+const MAX_SCALES_BY_TEST_ID = {
+  'memo-bubble': 1.3,
+  'cluster-pin': 1,
+  'map-attribution': 1,
+};
 
 const createScalingRule = (selector: string, font: Font) => `
   ${selector}:not([data-testid="number-plate"] *) {
@@ -26,7 +28,10 @@ export const installTextScaling = (): void => {
       createScalingRule(`[style*="font-size: ${font.fontSize}px"]`, font),
     ),
     createScalingRule(':is(input, textarea, select)', typography.body),
-    CAP_RULES,
+    ...Object.entries(MAX_SCALES_BY_TEST_ID).map(
+      ([testId, maxScale]) =>
+        `[data-testid="${testId}"] * { --max-scale: ${maxScale} !important; }`,
+    ),
   ].join('');
   const style = document.head.appendChild(document.createElement('style'));
   const updateStyle = () => {

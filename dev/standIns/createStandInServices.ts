@@ -1,8 +1,8 @@
 import {version} from '../../package.json';
 import type {Services} from '../../services/interfaces/services';
-import {fakeCamera} from '../../test/fakes/fakeCamera';
 import {deviceOutput} from '../simulator/deviceOutput';
 import {observeSimulator, simulator} from '../simulator/simulator';
+import CameraPreview from './CameraPreview';
 import {clock} from './clock';
 import {createFakeBilling} from './fakeBilling';
 import {location} from './location';
@@ -10,12 +10,16 @@ import {geocoder, httpClient, isOnline} from './network';
 import OrientationSensor from './OrientationSensor';
 import {permissions} from './permissions';
 import {photoLibrary, sharing} from './sharing';
-import {storage} from './storage';
+import {database, storage} from './storage';
 
 /** Has no MapSurface, so the app draws its own outline map. */
 export const createStandInServices = (): Services => ({
-  billing: createFakeBilling(() => simulator.getValue().billing, clock),
-  camera: {Preview: fakeCamera.Preview, OrientationSensor},
+  billing: createFakeBilling(
+    () => simulator.getValue().billing,
+    clock,
+    database,
+  ),
+  camera: {Preview: CameraPreview, OrientationSensor},
   clock,
   config: {
     appVersion: version,

@@ -1,9 +1,10 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {KeyValueStorage} from '../../services/interfaces/keyValueStorage';
+import {previewArea} from '../simulator/previewArea';
 import {simulator} from '../simulator/simulator';
 
 /** AsyncStorage's browser build, on IndexedDB. */
-export const database = createAsyncStorage('doorplate');
+export const database = createAsyncStorage(`doorplate:${previewArea.name}`);
 
 const injectFailure =
   <Parameters extends unknown[], Result>(

@@ -56,31 +56,28 @@ export const createAppDriver = (page: Page, session: CDPSession) => {
       .first()
       .waitFor({state: 'attached', timeout: 30_000});
 
-  // react-native-web's AppState follows document.visibilityState.
-  const setVisibility = (visibilityState: DocumentVisibilityState) =>
-    page.evaluate(value => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
+  const setSimulator = (changes: Partial<SimulatorState>) =>
+    page.evaluate(state => window.testHooks.updateSimulator(state), changes);
+
+  const seedStorage = async (options: OpenOptions = {}) => {
+    // Storage can be written only from a document of the app's origin.
+    await page.route('/blank', route =>
+      route.fulfill({
+        contentType: 'text/html',
+        body: '<link rel="icon" href="data:,">',
+      }),
+    );
+    await page.goto('/blank');
+    await page.evaluate(seed => {
+      sessionStorage.setItem('seed', JSON.stringify(seed));
+    }, createSeed(options));
+  };
 
   return {
+    seedStorage,
     /** By default as a returning user on the first day of the trial, at the demo terrace. */
     open: async (options: OpenOptions = {}) => {
-      // Storage can be written only from a document of the app's origin.
-      await page.route('/blank', route =>
-        route.fulfill({
-          contentType: 'text/html',
-          body: '<link rel="icon" href="data:,">',
-        }),
-      );
-      await page.goto('/blank');
-      await page.evaluate(seed => {
-        localStorage.clear();
-        sessionStorage.setItem('seed', JSON.stringify(seed));
-      }, createSeed(options));
+      await seedStorage(options);
       await page.goto('/app.html');
       await waitUntilMounted();
     },
@@ -89,10 +86,9 @@ export const createAppDriver = (page: Page, session: CDPSession) => {
       await page.reload();
       await waitUntilMounted();
     },
-    goToBackground: () => setVisibility('hidden'),
-    goToForeground: () => setVisibility('visible'),
-    setSimulator: (changes: Partial<SimulatorState>) =>
-      page.evaluate(state => window.testHooks.updateSimulator(state), changes),
+    goToBackground: () => setSimulator({isInBackground: true}),
+    goToForeground: () => setSimulator({isInBackground: false}),
+    setSimulator,
     getSimulator: () =>
       page.evaluate(() => window.testHooks.simulator.getValue()),
     getDeviceOutput: () => page.evaluate(() => window.testHooks.deviceOutput),

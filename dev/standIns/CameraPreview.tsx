@@ -1,0 +1,99 @@
+import {useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {toLocalPoint} from '../../domain/geo/localFrame';
+import type {
+  CameraPreviewProps,
+  CameraState,
+} from '../../services/interfaces/arCamera';
+import {useObservable} from '../../utils/useObservable';
+import {simulator} from '../simulator/simulator';
+import type {SimulatorState} from '../simulator/simulatorState';
+import {sampleDepth} from '../street/depthSamples';
+import {drawStreet, drawTorchLight} from '../street/drawStreet';
+import {nearbyStreet} from '../street/nearbyStreet';
+import {FOCAL_LENGTH_RATIO} from '../street/pinholeCamera';
+import {useLatestCallback} from '../../utils/useLatestCallback';
+
+const DEPTH_INTERVAL_MS = 200;
+
+const getCameraState = (camera: SimulatorState['camera']): CameraState => {
+  switch (camera) {
+    case 'running':
+      return {
+        status: camera,
+        focalLengthRatio: FOCAL_LENGTH_RATIO,
+        hasTorch: true,
+      };
+    case 'starting':
+      return {status: camera};
+    default:
+      return {status: 'failed', reason: camera};
+  }
+};
+
+const CameraPreview = ({
+  ref,
+  isActive,
+  isTorchOn,
+  onStateChange,
+  onDepthSamples,
+}: CameraPreviewProps) => {
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const [size, setSize] = useState({width: innerWidth, height: innerHeight});
+  const model = useObservable(nearbyStreet);
+  const {
+    position: {lat, lng},
+    headingDeg,
+    pitchDeg,
+    camera,
+    isWallDetectionOn,
+  } = useObservable(simulator);
+  const isRunning = isActive && camera === 'running';
+  const viewpoint = useMemo(
+    () => ({eye: toLocalPoint(model.frame, {lat, lng}), headingDeg, pitchDeg}),
+    [model, lat, lng, headingDeg, pitchDeg],
+  );
+  const emitDepthSamples = useLatestCallback(() =>
+    onDepthSamples(sampleDepth(model.walls, viewpoint)),
+  );
+
+  useImperativeHandle(ref, () => ({
+    takeStill: async () => canvasRef.current!.toDataURL('image/jpeg'),
+  }));
+
+  useEffect(() => {
+    onStateChange(getCameraState(camera));
+  }, [onStateChange, camera]);
+
+  useEffect(() => {
+    if (camera === 'running') {
+      const context = canvasRef.current!.getContext('2d')!;
+      drawStreet(context, model, viewpoint);
+      if (isTorchOn) {
+        drawTorchLight(context);
+      }
+      return () => context.reset();
+    }
+  }, [camera, model, viewpoint, isTorchOn, size]);
+
+  useEffect(() => {
+    if (isRunning && isWallDetectionOn) {
+      const timer = setInterval(emitDepthSamples, DEPTH_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [isRunning, isWallDetectionOn, emitDepthSamples]);
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
+      <canvas
+        ref={canvasRef}
+        width={size.width * devicePixelRatio}
+        height={size.height * devicePixelRatio}
+      />
+    </View>
+  );
+};
+
+export default CameraPreview;
