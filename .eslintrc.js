@@ -23,6 +23,7 @@ const PHONE_ONLY_IMPORTS = {
     '@react-native-community/netinfo',
     '@sayem314/react-native-keep-awake',
     'react-native-config',
+    'react-native-device-info',
     'react-native-haptic-feedback',
     'react-native-iap',
     'react-native-localize',

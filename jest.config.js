@@ -21,6 +21,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

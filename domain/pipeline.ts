@@ -3,8 +3,7 @@ export const STAGE_NAMES = ['gps', 'tracking', 'data', 'labels'] as const;
 export type StageName = (typeof STAGE_NAMES)[number];
 
 type StageFailure =
-  | 'locationAccess'
-  | 'fixTimeout'
+  | 'noFix'
   | 'noCamera'
   | 'interrupted'
   | 'sessionError'

@@ -13,6 +13,8 @@ import Touchable from '../components/Reusable/Touchable';
 import {useTheme} from '../context/ThemeContext';
 import {useIsLargeText} from '../context/useFontScale';
 
+const BORDER_WIDTH = 1;
+
 const TABS = [
   {name: 'Camera', icon: CameraIcon},
   {name: 'Saved', icon: SavedIcon},
@@ -70,10 +72,10 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', borderTopWidth: 1},
+  bar: {flexDirection: 'row', borderTopWidth: BORDER_WIDTH},
   tab: {
     flex: 1,
-    height: TAB_BAR_HEIGHT,
+    height: TAB_BAR_HEIGHT - BORDER_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

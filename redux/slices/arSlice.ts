@@ -44,7 +44,13 @@ export const arSlice = createSlice({
       state.photoShareAddress = action.payload;
     },
   },
+  selectors: {
+    selectDestinationPointId: ({destination}) =>
+      (destination?.kind === 'address' && destination.addressPointId) || null,
+  },
 });
+
+export const {selectDestinationPointId} = arSlice.selectors;
 
 export const {
   setManualDistance,

@@ -17,10 +17,12 @@ const FIX_TIMEOUT_MS = 15000;
 /** A new watch can start with the platform's cached fix, from the previous stop. */
 const MAX_FIRST_FIX_AGE_MS = 5000;
 
+/** `position` is filtered; `accuracyM` is the latest fix's own. */
+export type FilteredFix = {position: Coordinates; accuracyM: number};
+
 export type PositionState =
   | {status: 'waiting'}
-  /** `position` is filtered; `accuracyM` is the latest fix's own. */
-  | {status: 'ok'; position: Coordinates; accuracyM: number}
+  | ({status: 'ok'} & FilteredFix)
   | {
       status: 'failed';
       reason: 'permissionDenied' | 'servicesOff' | 'fixTimeout';

@@ -1,0 +1,106 @@
+import {useCallback, useMemo} from 'react';
+import type {SharedValue} from 'react-native-reanimated';
+import {useNearbyScene} from '../../../context/useNearbyScene';
+import {toCoordinates, type LocalFrame} from '../../../domain/geo/localFrame';
+import type {MarkerAnchor} from '../../../domain/geo/markerPlacement';
+import {getCameraAxes, getHeadingDeg} from '../../../domain/geo/orientation';
+import type {Viewport} from '../../../domain/geo/projection';
+import type {Label} from '../../../domain/labels/label';
+import {layoutLabels} from '../../../domain/labels/layoutLabels';
+import {getLowConfidenceReasons} from '../../../domain/targeting/confidence';
+import type {AddressPoint} from '../../../models/addressPoint';
+import type {Orientation} from '../../../models/sensors';
+import {useStoreSelector} from '../../../redux/hooks/storeHooks';
+import {selectDestinationPointId} from '../../../redux/slices/arSlice';
+import type {FilteredFix} from '../../../services/location/positionTracker';
+import type {PlateVariant} from '../../Reusable/NumberPlate';
+import {
+  useOrientationResult,
+  type OrientationReducer,
+} from './useOrientationResult';
+import type {ResolvedTarget} from './useTarget';
+
+/** Flat, so that a memoized component can take it as props. */
+export type ArLabel = MarkerAnchor &
+  Pick<Label, 'point' | 'plateHeight' | 'stemLength'> & {variant: PlateVariant};
+
+type LabelLayout = {frame: LocalFrame; labels: Label[]};
+
+export const useLabels = (
+  orientation: SharedValue<Orientation | null>,
+  fix: FilteredFix | null,
+  viewport: Viewport,
+  target: ResolvedTarget | null,
+): ArLabel[] => {
+  const {scene} = useNearbyScene();
+  const {eyeHeightM, radiusM, maxLabels} = useStoreSelector(
+    state => state.settings,
+  );
+  const destinationId = useStoreSelector(selectDestinationPointId);
+  const targetId = target?.point?.id ?? null;
+  const isTargetLowConfidence = target?.isLowConfidence;
+  const accuracyM = fix?.accuracyM;
+
+  const updateLayout = useCallback<OrientationReducer<LabelLayout>>(
+    (sample, previous) => {
+      if (!scene || !fix) {
+        return null;
+      }
+      const view = {
+        position: fix.position,
+        headingDeg: getHeadingDeg(getCameraAxes(sample)),
+        eyeHeightM,
+        viewport,
+        radiusM,
+        maxLabels,
+        targetId,
+        destinationId,
+      };
+      return {
+        frame: scene.frame,
+        labels: layoutLabels(scene, view, previous?.labels ?? []),
+      };
+    },
+    [
+      scene,
+      fix,
+      eyeHeightM,
+      viewport,
+      radiusM,
+      maxLabels,
+      targetId,
+      destinationId,
+    ],
+  );
+  const layout = useOrientationResult(orientation, updateLayout);
+
+  return useMemo(() => {
+    if (!layout || accuracyM === undefined) {
+      return [];
+    }
+    const getVariant = ({id, source}: AddressPoint): PlateVariant => {
+      if (id === destinationId) {
+        return 'highlight';
+      }
+      if (id === targetId) {
+        return isTargetLowConfidence ? 'lowConfidence' : 'target';
+      }
+      const reasons = getLowConfidenceReasons({
+        accuracyM,
+        matchDistanceM: 0,
+        source,
+      });
+      return reasons.length > 0 ? 'lowConfidence' : 'standard';
+    };
+    return layout.labels.map(
+      ({point, anchor, heightM, plateHeight, stemLength}) => ({
+        ...toCoordinates(layout.frame, anchor),
+        point,
+        heightM,
+        plateHeight,
+        stemLength,
+        variant: getVariant(point),
+      }),
+    );
+  }, [layout, accuracyM, destinationId, targetId, isTargetLowConfidence]);
+};

@@ -1,0 +1,103 @@
+import isDeepEqual from 'fast-deep-equal';
+import {useCallback} from 'react';
+import type {SharedValue} from 'react-native-reanimated';
+import {useGeocodedAddress} from '../../../context/useGeocodedAddress';
+import {useNearbyScene} from '../../../context/useNearbyScene';
+import {
+  getCameraAxes,
+  getHeadingDeg,
+  getPitchDeg,
+} from '../../../domain/geo/orientation';
+import {getLowConfidenceReasons} from '../../../domain/targeting/confidence';
+import {selectTarget} from '../../../domain/targeting/selectTarget';
+import type {AddressPoint} from '../../../models/addressPoint';
+import type {Orientation} from '../../../models/sensors';
+import type {Target} from '../../../models/target';
+import {useStoreSelector} from '../../../redux/hooks/storeHooks';
+import type {FilteredFix} from '../../../services/location/positionTracker';
+import {
+  useOrientationResult,
+  type OrientationReducer,
+} from './useOrientationResult';
+
+/** Five decimals of a degree are about a metre. */
+const GEOCODER_POSITION_DECIMALS = 5;
+
+export type ResolvedTarget = Target & {
+  /** `point`, or else the geocoder's answer. Null while neither exists. */
+  address: AddressPoint | null;
+  hasGeocoderFailed: boolean;
+  isLowConfidence: boolean;
+};
+
+const isLowConfidence = ({point, matchDistanceM}: Target, accuracyM: number) =>
+  getLowConfidenceReasons({
+    accuracyM,
+    matchDistanceM,
+    source: point?.source ?? 'reverse',
+  }).length > 0;
+
+const getRenderedFields = (target: Target | null) =>
+  target && [
+    target.point ??
+      [target.position.lat, target.position.lng].map(degrees =>
+        degrees.toFixed(GEOCODER_POSITION_DECIMALS),
+      ),
+    target.alternatives,
+    target.range.method,
+    Math.round(target.range.distanceM),
+    isLowConfidence(target, 0),
+  ];
+
+const isRenderedAlike = (a: Target | null, b: Target | null) =>
+  isDeepEqual(getRenderedFields(a), getRenderedFields(b));
+
+/** What the reticle is aimed at. Null without a `fix` or an orientation. */
+export const useTarget = (
+  orientation: SharedValue<Orientation | null>,
+  fix: FilteredFix | null,
+  measuredDistanceM: number | null,
+): ResolvedTarget | null => {
+  const {scene} = useNearbyScene();
+  const eyeHeightM = useStoreSelector(state => state.settings.eyeHeightM);
+  const manualDistanceM = useStoreSelector(({ar}) =>
+    ar.ranging === 'manual' ? ar.manualDistanceM : null,
+  );
+
+  const updateTarget = useCallback<OrientationReducer<Target>>(
+    (sample, previousTarget) => {
+      if (!fix) {
+        return null;
+      }
+      const axes = getCameraAxes(sample);
+      const aim = {
+        ...fix,
+        headingDeg: getHeadingDeg(axes),
+        pitchDeg: getPitchDeg(axes),
+        eyeHeightM,
+        measuredDistanceM,
+        manualDistanceM,
+      };
+      return selectTarget(scene, aim, previousTarget);
+    },
+    [scene, fix, eyeHeightM, measuredDistanceM, manualDistanceM],
+  );
+  const target = useOrientationResult(
+    orientation,
+    updateTarget,
+    isRenderedAlike,
+  );
+  const geocoding = useGeocodedAddress(
+    target && !target.point ? target.position : null,
+  );
+
+  if (!target || !fix) {
+    return null;
+  }
+  return {
+    ...target,
+    address: geocoding.status === 'ok' ? geocoding.point : target.point,
+    hasGeocoderFailed: geocoding.status === 'failed',
+    isLowConfidence: isLowConfidence(target, fix.accuracyM),
+  };
+};

@@ -1,0 +1,158 @@
+import TorchIcon from 'lucide-static/icons/flashlight.svg';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {SharedValue} from 'react-native-reanimated';
+import {cameraColors} from '../../../assets/colors/colors';
+import {MIN_TOUCH_SIZE} from '../../../assets/tokens';
+import {useIsLargeText} from '../../../context/useFontScale';
+import {usePosition} from '../../../context/usePosition';
+import {getCameraAxes, getFacingDeg} from '../../../domain/geo/orientation';
+import type {Stage} from '../../../domain/pipeline';
+import type {AddressPoint} from '../../../models/addressPoint';
+import type {Orientation} from '../../../models/sensors';
+import {
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../../redux/hooks/storeHooks';
+import {selectBookmarkForAddress} from '../../../redux/slices/bookmarksSlice';
+import {openSheet} from '../../../redux/slices/sheetSlice';
+import {useLatestCallback} from '../../../utils/useLatestCallback';
+import {useBookmarkAction} from '../../AddressDetailPartials/useBookmarkAction';
+import MiniMap from '../../MapPartials/MiniMap';
+import CountdownPill from '../../PaywallPartials/CountdownPill';
+import type {ActiveGuidance} from '../hooks/useGuidance';
+import type {ResolvedTarget} from '../hooks/useTarget';
+import ActionBar from './ActionBar';
+import Banner from './Banner';
+import GuidanceCard from './GuidanceCard';
+import PanelLayout from './PanelLayout';
+import RangeControl from './RangeControl';
+import TargetCard from './TargetCard';
+import ToggleButton from './ToggleButton';
+
+/** In a shorter window an ambiguous target card does not fit above full-size controls. */
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
+export type Torch = {isOn: boolean; onToggle(): void};
+
+type ArPanelsProps = {
+  orientation: SharedValue<Orientation | null>;
+  trackingStage: Stage;
+  target: ResolvedTarget | null;
+  guidance: ActiveGuidance | null;
+  remainingSeconds: number | null;
+  torch: Torch | null;
+  onAddressPress(point: AddressPoint): void;
+  onMemo(): void;
+  onCapture(): void;
+};
+
+const ArPanels = ({
+  orientation,
+  trackingStage,
+  target,
+  guidance,
+  remainingSeconds,
+  torch,
+  onAddressPress,
+  onMemo,
+  onCapture,
+}: ArPanelsProps) => {
+  const {t} = useTranslation();
+  const dispatch = useStoreDispatch();
+  const bookmarkAddress = useBookmarkAction();
+  const position = usePosition();
+  const isLargeText = useIsLargeText();
+  const isCompact =
+    useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
+  const address = target?.address;
+  const addressPointId = target?.point?.id;
+  const bookmark = useStoreSelector(
+    state =>
+      address && selectBookmarkForAddress(state, address, addressPointId),
+  );
+  // Large text leaves no room for a notice beside the mini-map.
+  const hasRoomForMiniMap =
+    !isLargeText || (!guidance && remainingSeconds === null);
+
+  const openFindSheet = useLatestCallback(() => {
+    const sample = trackingStage.status === 'ok' ? orientation.get() : null;
+    dispatch(
+      openSheet({
+        kind: 'find',
+        headingDeg: sample && getFacingDeg(getCameraAxes(sample)),
+      }),
+    );
+  });
+
+  return (
+    <PanelLayout
+      isCompact={isCompact}
+      banner={<Banner trackingStage={trackingStage} onFind={openFindSheet} />}
+      notices={
+        <>
+          {guidance && (
+            <GuidanceCard guidance={guidance} isCompact={isCompact} />
+          )}
+          {remainingSeconds !== null && (
+            <CountdownPill remainingSeconds={remainingSeconds} />
+          )}
+        </>
+      }
+      targetCard={
+        target && (
+          <TargetCard
+            target={target}
+            note={bookmark?.note}
+            isCompact={isCompact}
+            onAddressPress={onAddressPress}
+          />
+        )
+      }
+      controls={
+        <>
+          <View style={styles.rangeRow}>
+            <RangeControl
+              targetDistanceM={target?.range.distanceM}
+              isCompact={isCompact}
+            />
+            {torch && (
+              <ToggleButton
+                label={t('camera.controls.torch')}
+                icon={TorchIcon}
+                isOn={torch.isOn}
+                offColor={cameraColors.surface}
+                size={isCompact ? MIN_TOUCH_SIZE : 52}
+                onPress={torch.onToggle}
+              />
+            )}
+          </View>
+          <ActionBar
+            isBookmarked={Boolean(bookmark)}
+            isCompact={isCompact}
+            onMemo={target ? onMemo : undefined}
+            onCapture={target ? onCapture : undefined}
+            onBookmark={
+              address
+                ? () => bookmarkAddress(address, addressPointId)
+                : undefined
+            }
+          />
+        </>
+      }
+      miniMap={
+        position &&
+        target &&
+        hasRoomForMiniMap && (
+          <MiniMap position={position} orientation={orientation} />
+        )
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  rangeRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+});
+
+export default ArPanels;

@@ -1,0 +1,113 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CAMERA_MARGIN} from '../../../assets/tokens';
+import {useStoreSelector} from '../../../redux/hooks/storeHooks';
+import {MINI_MAP_SIZES} from '../../MapPartials/miniMapSizes';
+import {RETICLE_SIZE} from './Reticle';
+
+type PanelLayoutProps = {
+  isCompact: boolean;
+  banner: ReactNode;
+  /** Below the banner, beside the mini-map. */
+  notices: ReactNode;
+  targetCard: ReactNode;
+  controls: ReactNode;
+  miniMap: ReactNode;
+};
+
+/** Two halves that leave the reticle clear. The notices or the target card make room for the mini-map. */
+const PanelLayout = ({
+  isCompact,
+  banner,
+  notices,
+  targetCard,
+  controls,
+  miniMap,
+}: PanelLayoutProps) => {
+  const insets = useSafeAreaInsets();
+  const {miniMapPos, miniMapSize} = useStoreSelector(state => state.settings);
+  const isSheetOpen = useStoreSelector(state => state.sheet.isOpen);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
+
+  const gap = isCompact ? 6 : CAMERA_MARGIN;
+  const paddingTop = insets.top + 8;
+  const miniMapMargin = miniMap ? MINI_MAP_SIZES[miniMapSize] + 8 : 0;
+  const besideMiniMap =
+    miniMapPos.x === 0
+      ? {marginLeft: miniMapMargin}
+      : {marginRight: miniMapMargin};
+  const isMiniMapAtTop = miniMapPos.y === 0;
+
+  return (
+    <View
+      style={[
+        styles.layout,
+        isSheetOpen && styles.hidden,
+        {gap: RETICLE_SIZE + (isCompact ? 0 : 2 * gap)},
+      ]}>
+      <View style={styles.half}>
+        <View
+          style={[styles.shrinking, {marginTop: paddingTop}]}
+          onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}>
+          {banner}
+        </View>
+        <View
+          style={[
+            styles.shrinking,
+            styles.notices,
+            isMiniMapAtTop && besideMiniMap,
+            {marginTop: gap, gap},
+          ]}>
+          {notices}
+        </View>
+      </View>
+      <View style={styles.half}>
+        <View style={[styles.half, !isMiniMapAtTop && besideMiniMap]}>
+          {targetCard}
+        </View>
+        <View
+          style={[styles.controls, {gap, paddingVertical: gap}]}
+          onLayout={event =>
+            setControlsHeight(event.nativeEvent.layout.height)
+          }>
+          {controls}
+        </View>
+      </View>
+      {bannerHeight > 0 && (
+        <View
+          style={[
+            styles.miniMapArea,
+            {top: paddingTop + bannerHeight + gap, bottom: controlsHeight},
+          ]}>
+          {miniMap}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layout: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: CAMERA_MARGIN,
+    right: CAMERA_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  hidden: {opacity: 0},
+  half: {flex: 1, pointerEvents: 'box-none'},
+  shrinking: {flexShrink: 1, pointerEvents: 'box-none'},
+  notices: {alignItems: 'flex-start'},
+  controls: {pointerEvents: 'box-none'},
+  miniMapArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+});
+
+export default PanelLayout;
