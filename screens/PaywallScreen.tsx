@@ -42,21 +42,24 @@ const PaywallScreen = () => {
     <HeaderScrollView>
       <PaywallHeader onClose={navigation.goBack} />
       <View style={[styles.content, {paddingBottom: insets.bottom + 12}]}>
-        <FeatureList />
         {isSubscribed ? (
-          <NoticeCard
-            icon={CheckIcon}
-            title={t('paywall.success.title')}
-            message={
-              outcome === 'restored'
-                ? t('paywall.outcome.restored')
-                : t('paywall.outcome.purchased')
-            }
-            actionLabel={t('paywall.success.continue')}
-            onAction={navigation.goBack}
-          />
+          <>
+            <NoticeCard
+              icon={CheckIcon}
+              title={t('paywall.success.title')}
+              message={
+                outcome === 'restored'
+                  ? t('paywall.outcome.restored')
+                  : t('paywall.outcome.purchased')
+              }
+              actionLabel={t('paywall.success.continue')}
+              onAction={navigation.goBack}
+            />
+            <FeatureList />
+          </>
         ) : (
           <>
+            <FeatureList />
             <PlanSection
               message={outcome && <StoreMessage outcome={outcome} />}
               onSubscribe={plan => showOutcome(dispatch(purchasePlan(plan)))}
@@ -72,7 +75,7 @@ const PaywallScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  content: {gap: 12, paddingTop: 18, paddingHorizontal: SCREEN_MARGIN},
+  content: {gap: 12, paddingTop: 12, paddingHorizontal: SCREEN_MARGIN},
 });
 
 export default PaywallScreen;

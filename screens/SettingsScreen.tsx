@@ -5,6 +5,7 @@ import RadarIcon from 'lucide-static/icons/radar.svg';
 import AppearanceIcon from 'lucide-static/icons/sun-moon.svg';
 import TagsIcon from 'lucide-static/icons/tags.svg';
 import {useTranslation} from 'react-i18next';
+import StorageRows from '../components/OfflinePartials/StorageRows';
 import CurvedHeader from '../components/Reusable/CurvedHeader';
 import HeaderScrollView from '../components/Reusable/HeaderScrollView';
 import AboutSection from '../components/SettingsPartials/AboutSection';
@@ -13,15 +14,17 @@ import SettingsSection from '../components/SettingsPartials/SettingsSection';
 import SliderRow from '../components/SettingsPartials/SliderRow';
 import SubscriptionCard from '../components/SettingsPartials/SubscriptionCard';
 import SubscriptionSection from '../components/SettingsPartials/SubscriptionSection';
+import {useIsLargeText} from '../context/useFontScale';
 
 const SettingsScreen = () => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <HeaderScrollView>
       <CurvedHeader
         title={t('common.tabs.Settings')}
-        subtitle={t('settings.subtitle')}
+        subtitle={isLargeText ? undefined : t('settings.subtitle')}
         hasOverlappingCard
       />
       <SubscriptionCard />
@@ -34,6 +37,7 @@ const SettingsScreen = () => {
       <SettingsSection title={t('settings.sections.app')}>
         <PickerRow setting="language" icon={LanguagesIcon} />
         <PickerRow setting="appearance" icon={AppearanceIcon} />
+        <StorageRows />
       </SettingsSection>
       <SubscriptionSection />
       <AboutSection />

@@ -4,6 +4,7 @@ import InfinityIcon from 'lucide-static/icons/infinity.svg';
 import MemoIcon from 'lucide-static/icons/message-square-text.svg';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import IconBadge from '../Reusable/IconBadge';
 
@@ -16,11 +17,12 @@ const FEATURES = [
 
 const FeatureList = () => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.list}>
       {FEATURES.map(({name, icon}) => (
-        <View key={name} style={styles.feature}>
+        <View key={name} style={!isLargeText && styles.inLine}>
           <IconBadge icon={icon} size={34} borderRadius={10} />
           <AppText variant="bodyStrong">
             {t(`paywall.features.${name}`)}
@@ -32,8 +34,8 @@ const FeatureList = () => {
 };
 
 const styles = StyleSheet.create({
-  list: {gap: 10, marginBottom: 8, paddingHorizontal: 6},
-  feature: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  list: {gap: 10, marginVertical: 6, paddingHorizontal: 6},
+  inLine: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });
 
 export default FeatureList;

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import {brandColors} from '../../assets/colors/colors';
 import {SCREEN_MARGIN} from '../../assets/tokens';
+import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import CurvedBackground, {CURVE_HEIGHT} from '../Reusable/CurvedBackground';
 import IconButton from '../Reusable/IconButton';
@@ -19,6 +20,7 @@ type PaywallHeaderProps = {onClose(): void};
 
 const PaywallHeader = ({onClose}: PaywallHeaderProps) => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const isTall = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
   const plateHeight = isTall ? 64 : 48;
@@ -42,9 +44,11 @@ const PaywallHeader = ({onClose}: PaywallHeaderProps) => {
         isCentered>
         {t('paywall.title')}
       </AppText>
-      <AppText color={brandColors.onHeader} isCentered>
-        {t('paywall.subtitle')}
-      </AppText>
+      {!isLargeText && (
+        <AppText color={brandColors.onHeader} isCentered>
+          {t('paywall.subtitle')}
+        </AppText>
+      )}
       <IconButton
         icon={CloseIcon}
         label={t('common.close')}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {brandColors} from '../../assets/colors/colors';
 import {radii, shadows} from '../../assets/tokens';
+import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsLargeText} from '../../context/useFontScale';
 import {getPricePerMonth} from '../../domain/entitlement/pricing';
@@ -27,11 +28,13 @@ const PlanOption = ({
   disabled,
   onSelect,
 }: PlanOptionProps) => {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const {colors} = useTheme();
   const isLargeText = useIsLargeText();
+  // The store formats its prices for the device's region, not for the app's language.
+  const deviceLocales = useServices().systemSettings.getLanguageTags();
   const pricePerMonth = getPricePerMonth(product)?.toLocaleString(
-    i18n.language,
+    deviceLocales,
     {
       style: 'currency',
       currency: product.currency,

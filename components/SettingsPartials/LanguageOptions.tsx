@@ -13,8 +13,10 @@ const LanguageOptions = () => {
 
   return (
     <>
-      <AppText isMuted>{t('settings.hints.language', {language})}</AppText>
       <SettingPicker setting="language" />
+      <AppText variant="small" isMuted>
+        {t('settings.hints.language', {language})}
+      </AppText>
     </>
   );
 };

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
 import {radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
-import {useIsLargeText} from '../../context/useFontScale';
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
 import {MINI_MAP_SIZES} from '../MapPartials/miniMapSizes';
 import AppText from '../Reusable/AppText';
@@ -13,48 +12,44 @@ import SettingPicker from './SettingPicker';
 const MiniMapSizeOptions = () => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const isLargeText = useIsLargeText();
   const size = useStoreSelector(
     state => MINI_MAP_SIZES[state.settings.miniMapSize],
   );
 
   return (
     <>
-      <View style={[styles.preview, !isLargeText && styles.inLine]}>
-        <View aria-hidden style={styles.sampleArea}>
-          <View
-            style={[
-              styles.sample,
-              {width: size, height: size, borderColor: colors.border},
-            ]}>
-            <Svg width="100%" height="100%" viewBox="0 0 100 100">
-              <Rect width={100} height={100} fill={colors.accentTint} />
-              <Path
-                d="M-5 70L105 40M-5 26L105-4M12-5L42 105M66-5L96 105"
-                stroke={colors.surface}
-                strokeWidth={9}
-              />
-              <Path
-                d="M50 55L44 17A38 38 0 0 1 76 27Z"
-                fill={colors.accent}
-                fillOpacity={0.35}
-              />
-              <Circle cx={50} cy={55} r={6} fill={colors.accent} />
-            </Svg>
-          </View>
+      <View aria-hidden style={styles.sampleArea}>
+        <View
+          style={[
+            styles.sample,
+            {width: size, height: size, borderColor: colors.border},
+          ]}>
+          <Svg width="100%" height="100%" viewBox="0 0 100 100">
+            <Rect width={100} height={100} fill={colors.accentTint} />
+            <Path
+              d="M-5 70L105 40M-5 26L105-4M12-5L42 105M66-5L96 105"
+              stroke={colors.surface}
+              strokeWidth={9}
+            />
+            <Path
+              d="M50 55L44 17A38 38 0 0 1 76 27Z"
+              fill={colors.accent}
+              fillOpacity={0.35}
+            />
+            <Circle cx={50} cy={55} r={6} fill={colors.accent} />
+          </Svg>
         </View>
-        <AppText isMuted>{t('settings.hints.miniMapSize')}</AppText>
       </View>
       <SettingPicker setting="miniMapSize" />
+      <AppText variant="small" isMuted>
+        {t('settings.hints.miniMapSize')}
+      </AppText>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  preview: {alignItems: 'center', gap: 16},
-  inLine: {flexDirection: 'row'},
   sampleArea: {
-    width: MINI_MAP_SIZES.L,
     height: MINI_MAP_SIZES.L,
     alignItems: 'center',
     justifyContent: 'center',

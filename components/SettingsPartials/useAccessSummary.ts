@@ -30,7 +30,9 @@ export const useAccessSummary = (
           day: 'numeric',
         });
       return {
-        title: t(`settings.subscription.plans.${access.plan}`),
+        title: access.willRenew
+          ? t(`settings.subscription.plans.${access.plan}`)
+          : t('settings.subscription.cancelled'),
         detail: date
           ? t(`settings.subscription.withDate.${renewal}`, {date})
           : t(`settings.subscription.withoutDate.${renewal}`),

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {
   requestCameraPermission,
@@ -35,12 +36,14 @@ const PermissionsStep = () => {
   return (
     <>
       <WelcomeBackdrop {...layout} pagePosition={pagePosition} />
-      <WelcomePage
-        {...layout}
-        illustration={PermissionsIllustration}
-        title={title}>
-        <PermissionReasons />
-      </WelcomePage>
+      <View style={styles.pageArea}>
+        <WelcomePage
+          {...layout}
+          illustration={PermissionsIllustration}
+          title={title}>
+          <PermissionReasons />
+        </WelcomePage>
+      </View>
       <WelcomeFooter
         buttonLabel={t('welcome.permissions.continue')}
         isBusy={isRequesting}
@@ -49,5 +52,7 @@ const PermissionsStep = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({pageArea: {flex: 1, flexDirection: 'row'}});
 
 export default PermissionsStep;

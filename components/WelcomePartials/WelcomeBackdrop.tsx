@@ -11,15 +11,16 @@ import CurvedBackground, {CURVE_HEIGHT} from '../Reusable/CurvedBackground';
 
 export const SKY_CURVE_HEIGHT = 30;
 
-/** How far the clouds move, in dp, for each page scrolled. */
-const PARALLAX_STEP = 110;
-const CLOUD_LAYER_SIZE = {width: 760, height: 110};
+/** How far the clouds move for each page scrolled, in screen widths. */
+const PARALLAX_RATIO = 0.3;
+const CLOUD_LAYER_HEIGHT = 100;
 const CLOUD_PATH = 'M11 30a11 11 0 0 1 2-22a17 17 0 0 1 31-1a12 12 0 1 1 7 23Z';
-const CLOUD_TRANSFORMS = [
-  'translate(22 58)',
-  'translate(296 30) scale(0.8)',
-  'translate(432 66) scale(0.65)',
-  'translate(540 22) scale(0.9)',
+/** `left` is in screen widths, `top` in dp. */
+const CLOUDS = [
+  {left: 0.04, top: 30, scale: 0.9},
+  {left: 0.78, top: 12, scale: 0.75},
+  {left: 1.1, top: 40, scale: 0.6},
+  {left: 1.4, top: 18, scale: 0.8},
 ];
 
 type WelcomeBackdropProps = {
@@ -37,7 +38,7 @@ const WelcomeBackdrop = ({
 }: WelcomeBackdropProps) => {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const parallaxStep = useReducedMotion() ? 0 : PARALLAX_STEP;
+  const parallaxStep = useReducedMotion() ? 0 : width * PARALLAX_RATIO;
   const parallaxStyle = useAnimatedStyle(() => ({
     transform: [{translateX: -pagePosition.value * parallaxStep}],
   }));
@@ -58,9 +59,16 @@ const WelcomeBackdrop = ({
         </Svg>
       </View>
       <Animated.View style={[styles.clouds, {top: insets.top}, parallaxStyle]}>
-        <Svg {...CLOUD_LAYER_SIZE} fill={colors.accentTint}>
-          {CLOUD_TRANSFORMS.map(transform => (
-            <Path key={transform} d={CLOUD_PATH} transform={transform} />
+        <Svg
+          width={2 * width}
+          height={CLOUD_LAYER_HEIGHT}
+          fill={colors.accentTint}>
+          {CLOUDS.map(({left, top, scale}) => (
+            <Path
+              key={left}
+              d={CLOUD_PATH}
+              transform={`translate(${left * width} ${top}) scale(${scale})`}
+            />
           ))}
         </Svg>
       </Animated.View>

@@ -37,7 +37,7 @@ const WelcomePage = ({
   );
 
   return (
-    <View aria-hidden={isHidden} style={[styles.page, {width}]}>
+    <View aria-hidden={isHidden} style={{width}}>
       <View style={[styles.sky, {height: skyHeight, paddingTop}]}>
         <Illustration width={illustrationWidth} />
       </View>
@@ -58,7 +58,6 @@ const WelcomePage = ({
 };
 
 const styles = StyleSheet.create({
-  page: {flexGrow: 1},
   sky: {alignItems: 'center', justifyContent: 'center', paddingBottom: 8},
   textArea: {flex: 1, marginTop: 8},
   texts: {gap: 12, paddingTop: 24, paddingHorizontal: WELCOME_MARGIN},

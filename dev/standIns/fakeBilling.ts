@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../domain/durations';
 import type {
   PlanId,
   Product,
@@ -25,7 +26,6 @@ export type BillingScenario = (typeof BILLING_SCENARIOS)[number];
 
 export const PENDING_APPROVAL_DELAY_MS = 15_000;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = {monthly: 30, yearly: 365};
 
 const PRODUCTS: Product[] = [

@@ -3,10 +3,9 @@ import type {
   PlanId,
   SubscriptionStatus,
 } from '../../models/entitlement';
+import {DAY_MS} from '../durations';
 
 export const TRIAL_DAYS = 30;
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type Access =
   | {kind: 'trial'; daysLeft: number}

@@ -1,32 +1,15 @@
-import type {LocationPermission} from '../../services/interfaces/permissions';
 import {setPermissions} from '../slices/permissionsSlice';
 import type {AppThunk} from '../store/createStore';
 
-/** `checked` is null when the check failed. */
-const mergeCheckResult = <Permission extends LocationPermission>(
-  known: Permission,
-  checked: Permission | null,
-): Permission => {
-  // On Android only a request reports `blocked`; a check reports it as `denied`.
-  const isStillBlocked = known === 'blocked' && checked === 'denied';
-  return checked === null || isStillBlocked ? known : checked;
-};
-
-/** Reads both permissions without showing a prompt. */
+/** Reads both permissions without showing a prompt. A failed check changes nothing. */
 export const refreshPermissions =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {permissions}) => {
     const [camera, location] = await Promise.all([
-      permissions.checkCamera().catch(() => null),
-      permissions.checkLocation().catch(() => null),
+      permissions.checkCamera().catch(() => getState().permissions.camera),
+      permissions.checkLocation().catch(() => getState().permissions.location),
     ]);
-    const known = getState().permissions;
-    dispatch(
-      setPermissions({
-        camera: mergeCheckResult(known.camera, camera),
-        location: mergeCheckResult(known.location, location),
-      }),
-    );
+    dispatch(setPermissions({camera, location}));
   };
 
 /** When the prompt cannot be shown, only the system settings can grant the permission. */
