@@ -47,6 +47,10 @@ const getLayout = (
     .format(Object.fromEntries(components), {countryCode, output: 'array'})
     .join(', ');
   const [prefix, separator, suffix] = text.split(PLACEHOLDER_PATTERN);
+  if (suffix === undefined && countryCode) {
+    // The templates of Antarctica and Pitcairn have no street line.
+    return getLayout(parts);
+  }
   const isNumberFirst = text[prefix.length] === NUMBER_PLACEHOLDER;
   const layout = {prefix, separator, suffix, isNumberFirst};
   if (layoutCache.size >= MAX_CACHED_LAYOUTS) {

@@ -45,24 +45,28 @@ export const readInterpolationStep = (tags: OsmTags): number | undefined => {
   return method && /^[1-9]\d?$/.test(method) ? Number(method) : undefined;
 };
 
-/** Street names from `associatedStreet` relations, by the id of each member. */
-export const readAssociatedStreets = (
+/** The street that each member of an `associatedStreet` relation or an interpolation line inherits, by id. */
+export const readInheritedStreets = (
   elementsById: Map<string, OsmElement>,
-): Map<string, string> => {
-  const streetsByMemberId = new Map<string, string>();
+): Map<string, string | undefined> => {
+  const streetsById = new Map<string, string | undefined>();
   elementsById.forEach(element => {
-    if (
-      element.type !== 'relation' ||
-      element.tags.type !== 'associatedStreet'
+    const {tags} = element;
+    if (element.type === 'relation' && tags.type === 'associatedStreet') {
+      const street = cleanTag(tags.name ?? tags['addr:street']);
+      element.members.forEach(({type, ref}) =>
+        streetsById.set(`${type}/${ref}`, street),
+      );
+    } else if (
+      element.type === 'way' &&
+      tags['addr:interpolation'] &&
+      tags['addr:street']
     ) {
-      return;
-    }
-    const name = cleanTag(element.tags.name ?? element.tags['addr:street']);
-    if (name) {
-      for (const {type, ref} of element.members) {
-        streetsByMemberId.set(`${type}/${ref}`, name);
-      }
+      const street = cleanTag(tags['addr:street']);
+      element.nodes.forEach(nodeId =>
+        streetsById.set(`node/${nodeId}`, street),
+      );
     }
   });
-  return streetsByMemberId;
+  return streetsById;
 };

@@ -5,7 +5,7 @@ import {formatAddress} from '../address/formatAddress';
 import {parseNumberRange} from '../address/houseNumber';
 import {
   readAddressParts,
-  readAssociatedStreets,
+  readInheritedStreets,
   readCountryCode,
   readInterpolationStep,
 } from './addressTags';
@@ -78,7 +78,7 @@ export const readAddresses = (
   elementsById: Map<string, OsmElement>,
   findOutline: OutlineLookup,
 ) => {
-  const associatedStreets = readAssociatedStreets(elementsById);
+  const inheritedStreets = readInheritedStreets(elementsById);
   const getCountryCode = createCountryLookup();
   const addresses: OsmAddress[] = [];
   const skipped: SkippedElement[] = [];
@@ -97,7 +97,7 @@ export const readAddresses = (
       skipped.push({id, reason: 'noPosition'});
       return;
     }
-    parts.street ??= associatedStreets.get(id);
+    parts.street ??= inheritedStreets.get(id);
     const {kind, position, outlineId} = location;
     const countryCode = readCountryCode(tags) ?? getCountryCode(position);
     const step = readInterpolationStep(tags);

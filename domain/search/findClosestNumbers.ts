@@ -67,13 +67,15 @@ const scoreStreet = (
   );
 };
 
-const isWholeStreetNamed = ({
-  nameTokenIndexes,
-  hasType,
-}: StreetMatch): boolean =>
+const isWholeStreetNamed = (
+  tokens: string[],
+  {nameTokenIndexes, hasType}: StreetMatch,
+): boolean =>
   hasType &&
   nameTokenIndexes.length > 0 &&
-  nameTokenIndexes.every(indexes => indexes.length > 0);
+  nameTokenIndexes.every(indexes =>
+    indexes.some(index => !isNumberToken(tokens[index])),
+  );
 
 /**
  * For a query without a match: the entries of the street that it names, scored
@@ -112,7 +114,7 @@ export const findClosestNumbers = (
     .filter(
       other =>
         other.street === context.street ||
-        isWholeStreetNamed(matchContext(other)),
+        isWholeStreetNamed(tokens, matchContext(other)),
     )
     .flatMap(({entries}) => entries)
     .map(entry =>
