@@ -1,31 +1,98 @@
-import {clamp} from '../clamp';
-import {getAngleDifferenceDeg, getVectorBearingDeg} from '../geo/angles';
-import {toLocalPoint} from '../geo/localFrame';
+import {getPlateText} from '../address/addressText';
+import {degreesToRadians} from '../geo/angles';
 import type {Scene} from '../scene/buildScene';
-import {findNearestAddresses} from '../scene/sceneQueries';
 import type {Label, LabelView} from './label';
+import {findLabelCandidates, type LabelCandidate} from './labelCandidates';
+import {
+  DESTINATION_PLATE_HEIGHT,
+  getDotHeightM,
+  getPlateHeight,
+  TARGET_PLATE_HEIGHT,
+} from './labelSize';
+import {findStemLength, MAX_STEM_LENGTH, type PlacedPlate} from './plateLayout';
+import {getPlateMetrics} from './plateMetrics';
 
+/** A shown label ranks as if this much nearer, so that near ties do not swap. */
+const SHOWN_DISTANCE_FACTOR = 0.8;
+
+const getRankDistanceM = ({
+  isPinned,
+  distanceM,
+  previous,
+}: LabelCandidate): number =>
+  isPinned ? 0 : distanceM * (previous ? SHOWN_DISTANCE_FACTOR : 1);
+
+const selectPlateHeight = (
+  {point, distanceM, previous}: LabelCandidate,
+  view: LabelView,
+): number => {
+  if (point.id === view.targetId) {
+    return TARGET_PLATE_HEIGHT;
+  }
+  return point.id === view.destinationId
+    ? DESTINATION_PLATE_HEIGHT
+    : getPlateHeight(distanceM, previous?.plateHeight);
+};
+
+const isSameLabel = (a: Label, b: Label): boolean =>
+  a.point === b.point &&
+  a.anchor === b.anchor &&
+  a.heightM === b.heightM &&
+  a.plateHeight === b.plateHeight &&
+  a.stemLength === b.stemLength;
+
+/**
+ * The labels to draw: the target, the destination, then the nearest first. No two
+ * plates overlap. A label that has not changed keeps its identity, and so does
+ * `previousLabels` when none has.
+ */
 export const layoutLabels = (
   scene: Scene,
   view: LabelView,
-  _previousLabels: Label[],
+  previousLabels: Label[],
 ): Label[] => {
-  const {east, north} = toLocalPoint(scene.frame, view.position);
-  return findNearestAddresses(scene, view.position, view.radiusM, Infinity)
-    .filter(({anchor}) => {
-      const bearingDeg = getVectorBearingDeg(
-        anchor.east - east,
-        anchor.north - north,
-      );
-      return Math.abs(getAngleDifferenceDeg(view.headingDeg, bearingDeg)) < 35;
-    })
-    .slice(0, view.maxLabels)
-    .map(({point, anchor, distanceM}) => ({
-      point,
-      anchor,
-      heightM: 2.4,
-      plateHeight:
-        point.id === view.targetId ? 62 : clamp(56 - distanceM, 28, 48),
-      stemLength: 14,
-    }));
+  const {focalLength} = view.viewport;
+  const candidates = findLabelCandidates(scene, view, previousLabels).sort(
+    (a, b) => getRankDistanceM(a) - getRankDistanceM(b),
+  );
+
+  const placedPlates: PlacedPlate[] = [];
+  const onScreenLabels: Label[] = [];
+  const offScreenLabels: Label[] = [];
+  for (const candidate of candidates) {
+    const {point, anchor, distanceM, turnDeg, isOnScreen, isPinned, previous} =
+      candidate;
+    const heightM = getDotHeightM(
+      distanceM,
+      view.eyeHeightM,
+      previous?.heightM,
+    );
+    const plateHeight = selectPlateHeight(candidate, view);
+    const plate = {
+      x: focalLength * degreesToRadians(turnDeg),
+      dotY: focalLength * Math.atan2(heightM - view.eyeHeightM, distanceM),
+      width: getPlateMetrics(getPlateText(point), plateHeight).width,
+      height: plateHeight,
+    };
+    const stemLength = findStemLength(
+      plate,
+      placedPlates,
+      previous?.stemLength,
+    );
+    if (isPinned || stemLength <= MAX_STEM_LENGTH) {
+      placedPlates.push({plate, stemLength});
+      const label = {point, anchor, heightM, plateHeight, stemLength};
+      const group = isPinned || isOnScreen ? onScreenLabels : offScreenLabels;
+      group.push(previous && isSameLabel(label, previous) ? previous : label);
+    }
+  }
+
+  const labels = [...onScreenLabels, ...offScreenLabels].slice(
+    0,
+    view.maxLabels,
+  );
+  const isUnchanged =
+    labels.length === previousLabels.length &&
+    labels.every(label => previousLabels.includes(label));
+  return isUnchanged ? previousLabels : labels;
 };

@@ -1,4 +1,5 @@
 import type {AddressPoint} from '../../models/addressPoint';
+import type {Coordinates} from '../../models/coordinates';
 import {toLocalPoint, type LocalPoint} from '../geo/localFrame';
 import {findBuildings, type Building} from './buildings';
 import type {Scene} from './buildScene';
@@ -7,7 +8,7 @@ import {findNearestPoint, getBoundingBox, type Box} from './planar';
 import {getPolygonDistanceM} from './polygon';
 import {searchIndexes} from './spatialIndex';
 
-/** An address at its mapped position in the scene's frame. */
+/** A position at which `point` is mapped. A repeated address has several. */
 export type AddressSite = LocalPoint & {point: AddressPoint};
 
 /** Mappers place a door's node by eye, so it can miss the wall by this much. */
@@ -19,15 +20,25 @@ const MAX_FRONTAGE_DISTANCE_M = 30;
 export const createAddressSite = (
   scene: Scene,
   point: AddressPoint,
+  position: Coordinates = point,
 ): AddressSite => {
-  const {east, north} = toLocalPoint(scene.frame, point);
+  const {east, north} = toLocalPoint(scene.frame, position);
   return {east, north, point};
 };
 
-export const findAddressSites = (scene: Scene, box: Box): AddressSite[] =>
-  searchIndexes(scene.addressIndexes, scene.frame, box)
-    .filter(point => scene.pointsById.get(point.id) === point)
-    .map(point => createAddressSite(scene, point));
+/** The sites of the addresses mapped in `box`; a repeated address can add some outside it. */
+export const findAddressSites = (scene: Scene, box: Box): AddressSite[] => {
+  const sites: AddressSite[] = [];
+  for (const point of searchIndexes(scene.addressIndexes, scene.frame, box)) {
+    if (scene.pointsById.get(point.id) === point) {
+      sites.push(createAddressSite(scene, point));
+      point.repeatPositions?.forEach(position =>
+        sites.push(createAddressSite(scene, point, position)),
+      );
+    }
+  }
+  return sites;
+};
 
 /**
  * The building that carries, holds or touches `site`. A survey point has none:

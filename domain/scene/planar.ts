@@ -52,6 +52,36 @@ export const getBoundingBox = (points: LocalPoint[], marginM: number): Box => {
   };
 };
 
+/** Bounds of the part of a ring between two bearings less than 180° apart. */
+export const getSectorBox = (
+  center: LocalPoint,
+  fromBearingDeg: number,
+  toBearingDeg: number,
+  nearM: number,
+  farM: number,
+  marginM = 0,
+): Box => {
+  const from = getDirection(fromBearingDeg);
+  const to = getDirection(toBearingDeg);
+  const halfAngleDeg = (toBearingDeg - fromBearingDeg) / 2;
+  // The tangents at the two ends of the outer arc meet here.
+  const apex = translatePoint(
+    center,
+    getDirection(fromBearingDeg + halfAngleDeg),
+    farM / Math.cos(degreesToRadians(halfAngleDeg)),
+  );
+  return getBoundingBox(
+    [
+      translatePoint(center, from, nearM),
+      translatePoint(center, to, nearM),
+      translatePoint(center, from, farM),
+      translatePoint(center, to, farM),
+      apex,
+    ],
+    marginM,
+  );
+};
+
 /** Null when `points` is empty. */
 export const findNearestPoint = <Point extends LocalPoint>(
   points: Point[],

@@ -11,8 +11,13 @@ type TileIndexes = {
 
 const indexesByTile = new WeakMap<Tile, TileIndexes>();
 
+const getPointPath = (point: AddressPoint): number[] =>
+  point.repeatPositions
+    ? [point, ...point.repeatPositions].flatMap(({lng, lat}) => [lng, lat])
+    : [point.lng, point.lat];
+
 const createTileIndexes = ({points, outlines, streets}: Tile): TileIndexes => ({
-  addresses: createSpatialIndex(points, ({lng, lat}) => [lng, lat]),
+  addresses: createSpatialIndex(points, getPointPath),
   outlines: createSpatialIndex(outlines, ({rings}) =>
     rings.length === 1 ? rings[0] : rings.flat(),
   ),

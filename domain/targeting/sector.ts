@@ -2,12 +2,7 @@ import {degreesToRadians} from '../geo/angles';
 import type {LocalPoint} from '../geo/localFrame';
 import {findBuildings, type Building} from '../scene/buildings';
 import type {Scene} from '../scene/buildScene';
-import {
-  getBoundingBox,
-  getDirection,
-  translatePoint,
-  type Segment,
-} from '../scene/planar';
+import {getDirection, getSectorBox, type Segment} from '../scene/planar';
 import {findCrossings} from '../scene/polygon';
 import {MAX_RANGE_M} from './range';
 
@@ -33,10 +28,14 @@ export const createSector = (
   maxTurnDeg: number,
   maxShiftM: number,
 ): Sector => {
-  const corners = [-maxTurnDeg, 0, maxTurnDeg].map(turnDeg =>
-    translatePoint(origin, getDirection(headingDeg + turnDeg), MAX_RANGE_M),
+  const box = getSectorBox(
+    origin,
+    headingDeg - maxTurnDeg,
+    headingDeg + maxTurnDeg,
+    0,
+    MAX_RANGE_M,
+    maxShiftM,
   );
-  const box = getBoundingBox([origin, ...corners], maxShiftM);
   const axis = getDirection(headingDeg);
   const cosTurn = Math.cos(degreesToRadians(maxTurnDeg));
   const sinTurn = Math.sin(degreesToRadians(maxTurnDeg));

@@ -1,0 +1,216 @@
+import {radiansToDegrees} from '../geo/angles';
+import type {LocalPoint} from '../geo/localFrame';
+import {findBuildings, type Building} from '../scene/buildings';
+import type {Scene} from '../scene/buildScene';
+import {
+  getDirection,
+  getPlanarDistanceM,
+  getSectorBox,
+  type Box,
+  type Segment,
+} from '../scene/planar';
+
+/** About 5 dp of the screen: a narrower facade has no room for a plate. */
+const COLUMN_WIDTH_DEG = 0.5;
+const COLUMNS_PER_TURN = 360 / COLUMN_WIDTH_DEG;
+const COLUMNS_PER_RADIAN = radiansToDegrees(1) / COLUMN_WIDTH_DEG;
+
+/** Searched outwards, each only where the nearer ones leave the view open. */
+export const DEPTH_BANDS = [
+  {nearM: 0, farM: 25},
+  {nearM: 25, farM: 50},
+  {nearM: 50, farM: 100},
+  {nearM: 100, farM: 160},
+  {nearM: 160, farM: 230},
+  {nearM: 230, farM: 300},
+];
+
+/** The nearest wall in one direction. `depthM` is Infinity when there is none. */
+type Column = {
+  bearingDeg: number;
+  direction: LocalPoint;
+  depthM: number;
+  surface: {building: Building; wall: Segment} | null;
+};
+
+/** What is visible from `viewpoint`, in plan: the map has no building heights. */
+export type DepthBuffer = {viewpoint: LocalPoint; columns: Column[]};
+
+/** Fractional, and outside the bounds of `columns` for a point out of view. */
+const getColumnIndex = (
+  {viewpoint, columns}: DepthBuffer,
+  point: LocalPoint,
+): number => {
+  const centerIndex = (columns.length - 1) / 2;
+  const axis = columns[centerIndex].direction;
+  const east = point.east - viewpoint.east;
+  const north = point.north - viewpoint.north;
+  const turnRad = Math.atan2(
+    east * axis.north - north * axis.east,
+    east * axis.east + north * axis.north,
+  );
+  return centerIndex + turnRad * COLUMNS_PER_RADIAN;
+};
+
+const getColumns = (
+  {columns}: DepthBuffer,
+  fromIndex: number,
+  toIndex: number,
+): Column[] =>
+  toIndex < 0
+    ? []
+    : columns.slice(
+        fromIndex < 0 ? 0 : Math.ceil(fromIndex),
+        Math.floor(toIndex) + 1,
+      );
+
+const drawWall = (buffer: DepthBuffer, building: Building, wall: Segment) => {
+  const {start, end} = wall;
+  const startIndex = getColumnIndex(buffer, start);
+  const endIndex = getColumnIndex(buffer, end);
+  const leftIndex = Math.min(startIndex, endIndex);
+  const rightIndex = Math.max(startIndex, endIndex);
+  const passesBehindViewer = rightIndex - leftIndex > COLUMNS_PER_TURN / 2;
+  const columns = passesBehindViewer
+    ? [
+        ...getColumns(buffer, 0, leftIndex),
+        ...getColumns(buffer, rightIndex, Infinity),
+      ]
+    : getColumns(buffer, leftIndex, rightIndex);
+
+  const {viewpoint} = buffer;
+  const deltaEast = end.east - start.east;
+  const deltaNorth = end.north - start.north;
+  const cross =
+    (start.east - viewpoint.east) * deltaNorth -
+    (start.north - viewpoint.north) * deltaEast;
+  const surface = {building, wall};
+  for (const column of columns) {
+    const {east, north} = column.direction;
+    const depthM = cross / (east * deltaNorth - north * deltaEast);
+    if (depthM > 0 && depthM < column.depthM) {
+      column.depthM = depthM;
+      column.surface = surface;
+    }
+  }
+};
+
+const drawBuilding = (
+  buffer: DepthBuffer,
+  building: Building,
+  distanceM: number,
+) => {
+  const {center, radiusM, walls} = building;
+  if (distanceM > radiusM) {
+    const centerIndex = getColumnIndex(buffer, center);
+    const halfWidth = Math.asin(radiusM / distanceM) * COLUMNS_PER_RADIAN;
+    const columns = getColumns(
+      buffer,
+      centerIndex - halfWidth,
+      centerIndex + halfWidth,
+    );
+    const isHidden = columns.every(({depthM}) => depthM <= distanceM - radiusM);
+    if (isHidden) {
+      return;
+    }
+  }
+  for (const wall of walls) {
+    drawWall(buffer, building, wall);
+  }
+};
+
+/** One box, from `nearM` to `farM`, for each run of columns that no nearer wall closes. */
+export const getOpenBoxes = (
+  {viewpoint, columns}: DepthBuffer,
+  nearM: number,
+  farM: number,
+): Box[] => {
+  const boxes = [];
+  let runStart = null;
+  for (let index = 0; index <= columns.length; index++) {
+    const isOpen = index < columns.length && columns[index].depthM > nearM;
+    if (isOpen) {
+      runStart ??= columns[index];
+    } else if (runStart) {
+      boxes.push(
+        getSectorBox(
+          viewpoint,
+          runStart.bearingDeg,
+          columns[index - 1].bearingDeg,
+          nearM,
+          farM,
+        ),
+      );
+      runStart = null;
+    }
+  }
+  return boxes;
+};
+
+/** Columns lie at fixed bearings, so that turning does not change what each one sees. */
+const createColumns = (headingDeg: number, halfAngleDeg: number): Column[] => {
+  const centerStep = Math.round(headingDeg / COLUMN_WIDTH_DEG);
+  const sideCount = Math.ceil(halfAngleDeg / COLUMN_WIDTH_DEG);
+  const columns = [];
+  for (
+    let step = centerStep - sideCount;
+    step <= centerStep + sideCount;
+    step++
+  ) {
+    const bearingDeg = step * COLUMN_WIDTH_DEG;
+    columns.push({
+      bearingDeg,
+      direction: getDirection(bearingDeg),
+      depthM: Infinity,
+      surface: null,
+    });
+  }
+  return columns;
+};
+
+export const createDepthBuffer = (
+  scene: Scene,
+  viewpoint: LocalPoint,
+  headingDeg: number,
+  halfAngleDeg: number,
+  radiusM: number,
+): DepthBuffer => {
+  const buffer = {viewpoint, columns: createColumns(headingDeg, halfAngleDeg)};
+  const drawnBuildings = new Set<Building>();
+  for (const {nearM, farM} of DEPTH_BANDS.filter(
+    band => band.nearM < radiusM,
+  )) {
+    for (const box of getOpenBoxes(buffer, nearM, farM)) {
+      const nearestFirst = findBuildings(scene, box)
+        .filter(building => !drawnBuildings.has(building))
+        .map(building => ({
+          building,
+          distanceM: getPlanarDistanceM(viewpoint, building.center),
+        }))
+        .sort((a, b) => a.distanceM - b.distanceM);
+      for (const {building, distanceM} of nearestFirst) {
+        drawBuilding(buffer, building, distanceM);
+        drawnBuildings.add(building);
+      }
+    }
+  }
+  return buffer;
+};
+
+/** How far `point` lies behind the nearest wall; negative in front of it, and null out of view. */
+export const getOcclusionDepthM = (
+  buffer: DepthBuffer,
+  point: LocalPoint,
+): number | null => {
+  const index = getColumnIndex(buffer, point);
+  const {columns, viewpoint} = buffer;
+  if (index < 0 || index > columns.length - 1) {
+    return null;
+  }
+  // A wall seen obliquely recedes by metres from one column to the next.
+  const depthM = Math.max(
+    columns[Math.floor(index)].depthM,
+    columns[Math.ceil(index)].depthM,
+  );
+  return getPlanarDistanceM(viewpoint, point) - depthM;
+};
