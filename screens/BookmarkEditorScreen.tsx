@@ -1,5 +1,46 @@
-import CurvedHeader from '../components/Reusable/CurvedHeader';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {View} from 'react-native';
+import AddressActions from '../components/AddressDetailPartials/AddressActions';
+import AddressHeading from '../components/AddressDetailPartials/AddressHeading';
+import DistanceRow from '../components/AddressDetailPartials/DistanceRow';
+import GuideButton from '../components/AddressDetailPartials/GuideButton';
+import SourceCredit from '../components/AddressDetailPartials/SourceCredit';
+import SourceRows from '../components/AddressDetailPartials/SourceRows';
+import ItemEditor from '../components/EditorPartials/ItemEditor';
+import {useOpenedRecord} from '../components/EditorPartials/useOpenedRecord';
+import Divider from '../components/Reusable/Divider';
+import type {RootStackParamList} from '../navigation/routes';
+import {selectAllBookmarks} from '../redux/slices/bookmarksSlice';
 
-const BookmarkEditorScreen = () => <CurvedHeader title="BookmarkEditor" />;
+type BookmarkEditorScreenProps = NativeStackScreenProps<
+  RootStackParamList,
+  'BookmarkEditor'
+>;
+
+const BookmarkEditorScreen = ({route: {params}}: BookmarkEditorScreenProps) => {
+  const bookmark = useOpenedRecord(selectAllBookmarks, params.bookmarkId);
+  if (!bookmark) {
+    return null;
+  }
+  const {addressPointId, source} = bookmark;
+
+  return (
+    <ItemEditor
+      item={bookmark}
+      autoFocus={params.focusesNote}
+      summary={<AddressHeading address={bookmark} />}>
+      <View>
+        <DistanceRow to={bookmark} />
+        <Divider />
+        <SourceRows address={bookmark} />
+      </View>
+      <AddressActions address={bookmark} />
+      <GuideButton
+        destination={{kind: 'address', address: bookmark, addressPointId}}
+      />
+      <SourceCredit source={source} />
+    </ItemEditor>
+  );
+};
 
 export default BookmarkEditorScreen;

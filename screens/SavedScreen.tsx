@@ -1,5 +1,89 @@
-import CurvedHeader from '../components/Reusable/CurvedHeader';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
+import {SCREEN_MARGIN} from '../assets/tokens';
+import SearchField from '../components/Reusable/SearchField';
+import StatusBarFill from '../components/Reusable/StatusBarFill';
+import EmptyList from '../components/SavedPartials/EmptyList';
+import NoSearchMatch from '../components/SavedPartials/NoSearchMatch';
+import SavedHeader, {
+  type Segment,
+} from '../components/SavedPartials/SavedHeader';
+import SavedRow from '../components/SavedPartials/SavedRow';
+import UnreadableNotice from '../components/SavedPartials/UnreadableNotice';
+import {useItemSearch} from '../components/SavedPartials/useItemSearch';
+import type {SavedItem} from '../models/savedItem';
+import {useStoreSelector} from '../redux/hooks/storeHooks';
+import {selectAllBookmarks} from '../redux/slices/bookmarksSlice';
+import {selectAllMemos} from '../redux/slices/memosSlice';
 
-const SavedScreen = () => <CurvedHeader title="Saved" />;
+/** In screen heights. Each swipeable row holds gesture handlers, so the default of 21 is costly. */
+const RENDER_WINDOW_SIZE = 5;
+
+const renderRow: ListRenderItem<SavedItem> = ({item}) => (
+  <SavedRow item={item} />
+);
+
+const SavedScreen = () => {
+  const {t} = useTranslation();
+  const bookmarks = useStoreSelector(selectAllBookmarks);
+  const memos = useStoreSelector(selectAllMemos);
+  const [segment, setSegment] = useState<Segment>(
+    bookmarks.length === 0 && memos.length > 0 ? 'memos' : 'bookmarks',
+  );
+  const [query, setQuery] = useState('');
+  const items = segment === 'bookmarks' ? bookmarks : memos;
+  const matches = useItemSearch(items, query);
+  const emptyMessage =
+    bookmarks.length + memos.length === 0
+      ? t('saved.empty')
+      : t(`saved.emptySegment.${segment}`);
+
+  return (
+    <>
+      <StatusBarFill />
+      <FlatList
+        data={matches}
+        renderItem={renderRow}
+        windowSize={RENDER_WINDOW_SIZE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <SavedHeader
+              segment={segment}
+              itemCounts={{bookmarks: bookmarks.length, memos: memos.length}}
+              onSegmentChange={setSegment}
+            />
+            {items.length > 0 && (
+              <View style={styles.search}>
+                <SearchField
+                  label={t(`saved.search.${segment}`)}
+                  value={query}
+                  onChangeText={setQuery}
+                />
+              </View>
+            )}
+            <UnreadableNotice />
+          </View>
+        }
+        ListEmptyComponent={
+          items.length > 0 ? (
+            <NoSearchMatch query={query} />
+          ) : (
+            <EmptyList message={emptyMessage} />
+          )
+        }
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, paddingBottom: SCREEN_MARGIN},
+  header: {paddingBottom: 6},
+  search: {paddingHorizontal: SCREEN_MARGIN},
+});
 
 export default SavedScreen;

@@ -11,6 +11,7 @@ import AppText from '../Reusable/AppText';
 import AddressPlate from './AddressPlate';
 
 const PLATE_HEIGHT = 58;
+const MAX_PLATE_WIDTH = 116;
 
 /** A longer title goes below the plate, where it has the full width. */
 const MAX_INLINE_TITLE_LENGTH = 28;
@@ -44,7 +45,11 @@ const AddressHeading = ({address, accessory}: AddressHeadingProps) => {
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        <AddressPlate address={address} height={PLATE_HEIGHT} />
+        <AddressPlate
+          address={address}
+          height={PLATE_HEIGHT}
+          maxWidth={MAX_PLATE_WIDTH}
+        />
         <View style={styles.inlineTexts}>{!isStacked && texts}</View>
         {accessory}
       </View>

@@ -2,26 +2,30 @@ import {View} from 'react-native';
 import {getPlateText} from '../../domain/address/addressText';
 import {getPlateMetrics} from '../../domain/labels/plateMetrics';
 import type {Address} from '../../models/addressPoint';
-import NumberPlate, {type PlateVariant} from '../Reusable/NumberPlate';
+import NumberPlate from '../Reusable/NumberPlate';
 
-/** A wider plate is scaled down, to leave room for the address beside it. */
-const MAX_ASPECT_RATIO = 2;
+/** Below this scale the text is illegible, and the plate shows a pin instead. */
+const MIN_SCALE = 0.5;
 
 type AddressPlateProps = {
   address: Address;
   height: number;
-  variant?: PlateVariant;
+  /** A wider plate is scaled down. */
+  maxWidth: number;
 };
 
 /** The plate beside a written address, which is what a screen reader reads. */
-const AddressPlate = ({address, height, variant}: AddressPlateProps) => {
+const AddressPlate = ({address, height, maxWidth}: AddressPlateProps) => {
   const text = getPlateText(address);
-  const {width} = getPlateMetrics(text, height);
-  const scale = Math.min(1, (MAX_ASPECT_RATIO * height) / width);
+  const scale = Math.min(1, maxWidth / getPlateMetrics(text, height).width);
 
   return (
     <View aria-hidden>
-      <NumberPlate text={text} height={height * scale} variant={variant} />
+      {scale < MIN_SCALE ? (
+        <NumberPlate text="" height={height} />
+      ) : (
+        <NumberPlate text={text} height={height * scale} />
+      )}
     </View>
   );
 };

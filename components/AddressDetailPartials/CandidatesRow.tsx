@@ -31,7 +31,11 @@ const CandidatesRow = ({candidates, onSelect}: CandidatesRowProps) => {
               accessibilityLabel={getAddressTitle(candidate.address)}
               onPress={() => onSelect(candidate)}
               style={styles.button}>
-              <AddressPlate address={candidate.address} height={36} />
+              <AddressPlate
+                address={candidate.address}
+                height={36}
+                maxWidth={120}
+              />
             </Touchable>
           ))}
         </View>

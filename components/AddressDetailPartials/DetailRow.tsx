@@ -13,9 +13,13 @@ type DetailRowProps = {
 const DetailRow = ({label, value, explanation}: DetailRowProps) => (
   <View style={styles.container}>
     <View style={styles.row}>
-      <AppText isMuted>{label}</AppText>
+      <AppText isMuted style={styles.text}>
+        {label}
+      </AppText>
       {typeof value === 'string' ? (
-        <AppText variant="bodyStrong">{value}</AppText>
+        <AppText variant="bodyStrong" style={styles.text}>
+          {value}
+        </AppText>
       ) : (
         value
       )}
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 2,
   },
+  text: {maxWidth: '100%'},
 });
 
 export default DetailRow;

@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1.5,
   },
-  // The maximum keeps the whole field above the keyboard on a 568 dp screen.
-  input: {minHeight: 80, maxHeight: 140, textAlignVertical: 'top'},
+  // The maximum keeps the save button above the keyboard on a 568 dp screen.
+  input: {minHeight: 80, maxHeight: 120, textAlignVertical: 'top'},
   counter: {alignSelf: 'flex-end'},
 });
 

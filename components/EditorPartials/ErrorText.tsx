@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../utils/useAnnouncement';
 import AppText from '../Reusable/AppText';
 
 type ErrorTextProps = {message: string};
@@ -8,10 +7,7 @@ type ErrorTextProps = {message: string};
 /** A form's error. It is inline because the keyboard can cover a toast. */
 const ErrorText = ({message}: ErrorTextProps) => {
   const {colors} = useTheme();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <AppText role="alert" variant="small" color={colors.error}>

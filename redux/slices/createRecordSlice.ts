@@ -29,9 +29,11 @@ const replaceRecord = <Item extends SavedRecord>(
   record: Item,
   replacements: Item[],
 ): Item[] => {
-  const start = findSortedIndex(records, record);
-  const end = records[start]?.id === record.id ? start + 1 : start;
-  return records.slice(0, start).concat(replacements, records.slice(end));
+  const index = findSortedIndex(records, record);
+  const deleteCount = records[index]?.id === record.id ? 1 : 0;
+  const copy = [...records];
+  copy.splice(index, deleteCount, ...replacements);
+  return copy;
 };
 
 /**

@@ -12,8 +12,7 @@ export const deletionsSlice = createSlice({
   reducers: {
     setDeletions: (_state, action: PayloadAction<DeletionsState>) =>
       action.payload,
-    clearDeletions: () => initialState,
   },
 });
 
-export const {setDeletions, clearDeletions} = deletionsSlice.actions;
+export const {setDeletions} = deletionsSlice.actions;
