@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#4FD8E0</color>
+</resources>
