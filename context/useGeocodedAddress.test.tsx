@@ -1,5 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {DAY_MS} from '../domain/cache/lifetime';
+import {DAY_MS} from '../domain/durations';
 import {offsetFromOrigin, ORIGIN} from '../test/builders';
 import {startTileServices} from '../test/tileServices';
 import {ServicesContext} from './ServicesContext';

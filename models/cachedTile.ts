@@ -13,6 +13,8 @@ export const cachedTileSchema = v.object({
   lastUsedAt: timestampSchema,
   /** False while the tile lacks OpenStreetMap data. */
   isComplete: v.boolean(),
+  /** True when it was downloaded while the shared cache was down, so it can lack survey data. */
+  isProvisional: v.boolean(),
   pointCount: v.number(),
   byteCount: v.number(),
   /** More than 1 only for a tile that is too large for one storage row. */
@@ -24,7 +26,7 @@ export type CachedTile = v.InferOutput<typeof cachedTileSchema>;
 /** A tile in memory, with its origin and lifetime. */
 export type LoadedTile = Pick<
   CachedTile,
-  'source' | 'fetchedAt' | 'expiresAt'
+  'source' | 'isProvisional' | 'fetchedAt' | 'expiresAt'
 > & {tile: Tile};
 
 /** The entry of every stored tile, by tile key. */

@@ -17,6 +17,7 @@ import {
 export const buildLoadedTile = (tile: Tile): LoadedTile => ({
   tile,
   source: 'sharedCache',
+  isProvisional: false,
   ...createLifetime(Date.now()),
 });
 

@@ -1,18 +1,19 @@
 import RefreshIcon from 'lucide-static/icons/refresh-cw.svg';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SCREEN_MARGIN} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsLargeText} from '../../context/useFontScale';
 import type {AreaAvailability} from '../../domain/offline/areaSummary';
 import type {OfflineArea} from '../../models/offlineArea';
-import {refreshArea} from '../../redux/actions/offlineActions';
+import {deleteArea, refreshArea} from '../../redux/actions/offlineActions';
 import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
 import {areArraysEqual} from '../../utils/arrays';
 import AppText from '../Reusable/AppText';
 import Button from '../Reusable/Button';
 import Card from '../Reusable/Card';
+import ConfirmDialog from '../Reusable/ConfirmDialog';
 import AreaThumbnail from './AreaThumbnail';
 import DownloadProgress from './DownloadProgress';
 import {useAreaSummary} from './useAreaSummary';
@@ -28,15 +29,16 @@ const getTone = (availability: AreaAvailability) => {
     : 'warning';
 };
 
-type AreaCardProps = {area: OfflineArea; onDelete(): void};
+type AreaCardProps = {area: OfflineArea};
 
-const AreaCard = ({area, onDelete}: AreaCardProps) => {
+const AreaCard = ({area}: AreaCardProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const dispatch = useStoreDispatch();
   const isLargeText = useIsLargeText();
   const {name, contents, availability} = useAreaSummary(area);
   const download = useStoreSelector(state => state.offlineAreas.download);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isDownloading = download?.status === 'running';
   const rowStyle = isLargeText ? styles.column : styles.row;
   const cellStyle = !isLargeText && styles.cell;
@@ -77,22 +79,30 @@ const AreaCard = ({area, onDelete}: AreaCardProps) => {
             icon={TrashIcon}
             variant="destructive"
             isCompact
-            onPress={onDelete}
+            onPress={() => setIsConfirmingDelete(true)}
             style={cellStyle}
           />
         </View>
+      )}
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          title={t('offline.delete.title', {name})}
+          message={t('offline.delete.message')}
+          confirmLabel={t('offline.delete.confirm')}
+          cancelLabel={t('common.cancel')}
+          onConfirm={() => {
+            dispatch(deleteArea(area));
+            setIsConfirmingDelete(false);
+          }}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
       )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {
-    gap: 14,
-    padding: 14,
-    marginHorizontal: SCREEN_MARGIN,
-    marginBottom: 12,
-  },
+  card: {gap: 14, padding: 14},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   column: {gap: 12},
   cell: {flex: 1},

@@ -61,8 +61,13 @@ const DownloadProgress = ({progress, isCompact}: DownloadProgressProps) => {
 
 const styles = StyleSheet.create({
   progress: {gap: 8},
-  labelRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  label: {flex: 1},
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  label: {flexGrow: 1, maxWidth: '100%'},
   track: {height: 8, minWidth: 8, borderRadius: radii.pill},
   button: {marginTop: 8},
 });

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import Icon, {type IconSource} from '../Reusable/Icon';
 
@@ -13,30 +14,29 @@ type StatusMessageProps = {
 
 const StatusMessage = ({icon, tone, title, message}: StatusMessageProps) => {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.message}>
-      <View style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
-        <Icon source={icon} size={30} color={colors[tone]} />
+    <View accessible style={styles.row}>
+      {!isLargeText && (
+        <View style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
+          <Icon source={icon} size={26} color={colors[tone]} />
+        </View>
+      )}
+      <View style={styles.texts}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="small" isMuted>
+          {message}
+        </AppText>
       </View>
-      <AppText role="heading" variant="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText isMuted isCentered>
-        {message}
-      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  message: {gap: 4, paddingVertical: 4},
-  badge: {
-    alignSelf: 'center',
-    padding: 17,
-    marginBottom: 8,
-    borderRadius: radii.pill,
-  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  badge: {padding: 15, borderRadius: radii.card},
+  texts: {flex: 1, gap: 2},
 });
 
 export default StatusMessage;

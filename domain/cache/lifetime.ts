@@ -1,6 +1,9 @@
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import type {LoadedTile} from '../../models/cachedTile';
+import {DAY_MS} from '../durations';
+
 export const CACHE_LIFETIME_DAYS = 30;
-const REFRESH_AGE_DAYS = 7;
+const REFRESH_AGE_MS = 7 * DAY_MS;
+const PROVISIONAL_REFRESH_AGE_MS = 60 * 60 * 1000;
 
 /** ISO 8601 timestamps. */
 type Lifetime = {fetchedAt: string; expiresAt: string};
@@ -13,8 +16,13 @@ export const createLifetime = (fetchedAtMs: number): Lifetime => ({
 export const isExpired = ({expiresAt}: Lifetime, nowMs: number): boolean =>
   nowMs >= Date.parse(expiresAt);
 
-export const isStale = ({fetchedAt}: Lifetime, nowMs: number): boolean => {
+/** True when the tile is due for a background refresh. */
+export const isStale = (
+  {fetchedAt, isProvisional}: LoadedTile,
+  nowMs: number,
+): boolean => {
   const ageMs = nowMs - Date.parse(fetchedAt);
+  const maxAgeMs = isProvisional ? PROVISIONAL_REFRESH_AGE_MS : REFRESH_AGE_MS;
   // A negative age means that the clock was changed, so the real age is unknown.
-  return ageMs < 0 || ageMs > REFRESH_AGE_DAYS * DAY_MS;
+  return ageMs < 0 || ageMs > maxAgeMs;
 };

@@ -28,23 +28,25 @@ const createArbitrary = schema => {
       return fc.option(createArbitrary(schema.wrapped), {nil: schema.default});
     case 'array':
       return fc.array(createArbitrary(schema.item));
+    case 'object':
+      return fc.record(
+        Object.fromEntries(
+          Object.entries(schema.entries).map(([key, entry]) => [
+            key,
+            createArbitrary(entry),
+          ]),
+        ),
+      );
     case 'picklist':
       return fc.constantFrom(...schema.options);
     default:
-      return {string: text, number: fc.nat(), boolean: fc.boolean()}[
+      return {string: text, number: fc.nat(90), boolean: fc.boolean()}[
         schema.type
       ];
   }
 };
 
-const anyPoint = fc.record(
-  Object.fromEntries(
-    Object.entries(addressPointSchema.entries).map(([key, schema]) => [
-      key,
-      createArbitrary(schema),
-    ]),
-  ),
-);
+const anyPoint = createArbitrary(addressPointSchema);
 const anyHouse = fc.record({
   id: fc.uuid(),
   houseNumber: text,

@@ -1,4 +1,5 @@
-import {createLifetime, DAY_MS} from '../cache/lifetime';
+import {createLifetime} from '../cache/lifetime';
+import {DAY_MS} from '../durations';
 import {summarizeArea} from './areaSummary';
 
 const createIndex = (...entries) =>

@@ -1,6 +1,7 @@
 import type {CacheIndex, CachedTile} from '../../models/cachedTile';
 import {getTotalByteCount} from '../cache/cacheSize';
-import {CACHE_LIFETIME_DAYS, DAY_MS} from '../cache/lifetime';
+import {CACHE_LIFETIME_DAYS} from '../cache/lifetime';
+import {DAY_MS} from '../durations';
 
 export type AreaAvailability =
   | {status: 'available'; remainingDays: number}

@@ -1,5 +1,5 @@
 import {AccessibilityInfo} from 'react-native';
-import {DAY_MS} from '../../domain/cache/lifetime';
+import {DAY_MS} from '../../domain/durations';
 import {isPlanOfTiles, planArea} from '../../domain/offline/areaPlan';
 import type {OfflineArea} from '../../models/offlineArea';
 import type {AreaProgress} from '../../services/tiles/areaDownloader';
@@ -98,11 +98,11 @@ export const cancelAreaDownload =
 
 export const deleteArea =
   (area: OfflineArea): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {offlineAreaStore, tileCache}) => {
+  async (dispatch, _getState, {offlineAreaStore, tileRepository}) => {
     try {
       // After a kill between the two steps, the tiles are ordinary cached tiles.
       await offlineAreaStore.removeRecord(area.id);
-      await tileCache.removeUnpinnedTiles(area.tileKeys);
+      await tileRepository.removeUnpinnedTiles(area.tileKeys);
     } catch {
       showToast({kind: 'error', message: i18n.t('offline.delete.failed')});
     }
@@ -115,7 +115,7 @@ export const clearCache =
   async (_dispatch, _getState, {tileRepository, geocoderCache}) => {
     try {
       await Promise.all([
-        tileRepository.clearCache(),
+        tileRepository.removeUnpinnedTiles(),
         geocoderCache.removePoints(),
       ]);
       showToast({kind: 'success', message: i18n.t('offline.clearCache.done')});

@@ -130,7 +130,7 @@ test('keeps its tiles when the cache is cleared meanwhile', async () => {
   const services = startTileServices();
 
   await downloadArea(services, 8, {
-    onProgress: () => services.tileRepository.clearCache(),
+    onProgress: () => services.tileRepository.removeUnpinnedTiles(),
   });
 
   expect((await services.tileCache.loadIndex()).size).toBe(8);

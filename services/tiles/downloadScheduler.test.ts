@@ -1,4 +1,4 @@
-import {DAY_MS} from '../../domain/cache/lifetime';
+import {DAY_MS} from '../../domain/durations';
 import {getTileBounds} from '../../domain/geo/tiles';
 import {
   buildAddressPoint,
@@ -118,7 +118,7 @@ test('stores the current tile again after the cache is cleared', async () => {
   const services = startTileServices();
   await moveUser(services, TILE_CENTER);
 
-  await services.tileRepository.clearCache();
+  await services.tileRepository.removeUnpinnedTiles();
   await jest.advanceTimersByTimeAsync(31_000);
 
   expect(await services.tileCache.readTile(TILE_CENTER.tileKey)).not.toBeNull();
@@ -194,4 +194,36 @@ test('shows survey data at once, and keeps asking Overpass for the rest', async 
   expect(getNumbers(services)).toEqual(['5-3']);
   expect(getSceneState(services).scene).toBe(scene);
   expect(services.overpass).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  [503, 2],
+  [404, 1],
+])(
+  'after a %i the shared cache gets %i requests within 61 minutes',
+  async (status, expected) => {
+    const services = startTileServices();
+    services.sharedCache.mockReturnValueOnce(status);
+    await moveUser(services, TILE_CENTER);
+
+    await jest.advanceTimersByTimeAsync(61 * 60_000);
+
+    expect(services.sharedCache).toHaveBeenCalledTimes(expected);
+  },
+);
+
+test('finishes the download in flight when it is stopped', async () => {
+  const services = startTileServices();
+  services.sharedCache.mockImplementation(
+    tileKey =>
+      new Promise(resolve =>
+        setTimeout(resolve, 1000, buildTileWithAddress(tileKey)),
+      ),
+  );
+  await moveUser(services, TILE_CENTER);
+
+  services.nearbySceneLoader.stopLoading();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getNumbers(services)).toEqual(['17']);
 });

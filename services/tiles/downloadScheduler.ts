@@ -93,15 +93,14 @@ export const createDownloadScheduler = (
   return {
     failedTileKeys,
 
-    /** `tileKeys` starts with the user's own tile. An empty list stops the scheduler. */
+    /** `tileKeys` starts with the user's own tile. An empty list starts no more downloads. */
     setRequiredTiles: (tileKeys: string[]) => {
       requiredKeys = tileKeys;
       attemptedKeys = attemptedKeys.filter(isRequired);
       failedTileKeys.setValue(failedTileKeys.getValue().filter(isRequired));
       if (tileKeys.length === 0) {
         cancelRetry();
-      }
-      if (download && !download.tileKeys.some(isRequired)) {
+      } else if (download && !download.tileKeys.some(isRequired)) {
         download.controller.abort();
       }
       loadRequiredTiles();

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {DAY_MS} from '../../domain/cache/lifetime';
+import {DAY_MS} from '../../domain/durations';
 import {buildAddressPoint, buildTile} from '../../test/builders';
 import {buildTileWithAddress} from '../../test/fakes/fakeTileSources';
 import {limitStorageToContents} from '../../test/fakes/limitedStorage';
@@ -135,6 +135,7 @@ describe.each([`tile/${FIRST}/0`, `tileEntry/${FIRST}`])('row %s', key => {
     await storage.setItem(key, corruptRow(await storage.getItem(key)));
 
     expect(await openCache().readTile(FIRST)).toBeNull();
+    expect(await listStoredKeys()).toEqual([]);
     expect(await storage.getAllKeys()).toEqual([]);
   });
 });
@@ -146,9 +147,9 @@ test('loads the index again after a failed read', async () => {
     .mockRejectedValueOnce(new Error('I/O error'));
   const cache = openCache();
 
-  await expect(cache.readTile(FIRST)).rejects.toThrow('I/O error');
+  await expect(cache.loadIndex()).rejects.toThrow('I/O error');
 
-  expect(await cache.readTile(FIRST)).not.toBeNull();
+  expect((await cache.loadIndex()).has(FIRST)).toBe(true);
 });
 
 test('lists only readable tiles, and keeps no other row, after a kill at any write', async () => {

@@ -13,10 +13,10 @@ import {writeWithEviction} from './writeWithEviction';
 const MAX_CACHE_BYTES = 64_000_000;
 
 export type TileCache = {
-  /** Null until the first operation has read it. */
+  /** Null until it is first needed. */
   index: Observable<CacheIndex | null>;
   loadIndex(): Promise<CacheIndex>;
-  /** Null when the tile is absent, expired or corrupt. */
+  /** Null when the tile is absent, expired or corrupt. Does not load the index. */
   readTile(tileKey: string): Promise<LoadedTile | null>;
   /** Evicts as needed. Rejects when the storage has no room even then. */
   writeTile(loadedTile: LoadedTile): Promise<void>;
@@ -61,8 +61,8 @@ export const createTileCache = (
 
   /** Least recently used first. */
   const listEntries = () =>
-    [...entries.values()].sort(
-      (a, b) => Date.parse(a.lastUsedAt) - Date.parse(b.lastUsedAt),
+    [...entries.values()].sort((a, b) =>
+      a.lastUsedAt < b.lastUsedAt ? -1 : 1,
     );
 
   const listUnpinnedEntries = async () => {
@@ -94,21 +94,22 @@ export const createTileCache = (
   };
 
   const readTile = async (tileKey: string) => {
-    const entry = entries.get(tileKey);
+    const entry = await rows.readEntry(tileKey);
     if (!entry || isExpired(entry, clock.getTimeMs())) {
       return null;
     }
     const tile = await rows.readTile(entry);
     if (!tile) {
       await removeTile(entry);
+      index.setValue(index.getValue() && new Map(entries));
       return null;
     }
     const usedEntry = {...entry, lastUsedAt: getTimestamp()};
     entries.set(tileKey, usedEntry);
     // A lost lastUsedAt changes only the order of eviction.
     await rows.writeEntry(usedEntry).catch(() => {});
-    const {source, fetchedAt, expiresAt} = entry;
-    return {tile, source, fetchedAt, expiresAt};
+    const {source, isProvisional, fetchedAt, expiresAt} = entry;
+    return {tile, source, isProvisional, fetchedAt, expiresAt};
   };
 
   const writeTile = async ({tile, ...origin}: LoadedTile) => {
@@ -134,7 +135,7 @@ export const createTileCache = (
   return {
     index,
     loadIndex: () => runOperation(async () => new Map(entries)),
-    readTile: tileKey => runOperation(() => readTile(tileKey)),
+    readTile: tileKey => enqueue(() => readTile(tileKey)),
     writeTile: loadedTile => runOperation(() => writeTile(loadedTile)),
     evictTile: ({includesPinned}) =>
       runOperation(() => evictTile(includesPinned)),

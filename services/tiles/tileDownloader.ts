@@ -1,6 +1,9 @@
-import {createLifetime} from '../../domain/cache/lifetime';
-import {hasOsmData, mergeTiles} from '../../domain/cache/mergeTiles';
-import type {CachedTile} from '../../models/cachedTile';
+import {createLifetime, isStale} from '../../domain/cache/lifetime';
+import {
+  hasOsmData,
+  mergeTiles,
+  removeOsmData,
+} from '../../domain/cache/mergeTiles';
 import type {Tile} from '../../models/tile';
 import type {Services} from '../interfaces/services';
 import {DownloadError} from './downloadError';
@@ -24,19 +27,13 @@ export const createTileDownloader = (
   tileCache: TileCache,
   tileRepository: TileRepository,
 ) => {
+  const {clock, isOnline} = services;
   const overpassClient = createOverpassClient(services);
 
   const assertOnline = () => {
-    if (!services.isOnline.getValue()) {
+    if (!isOnline.getValue()) {
       throw new DownloadError('unreachable', 'isOnline is false');
     }
-  };
-
-  const saveTiles = (tiles: Tile[], source: CachedTile['source']) => {
-    const lifetime = createLifetime(services.clock.getTimeMs());
-    return tileRepository.saveTiles(
-      tiles.map(tile => ({tile, source, ...lifetime})),
-    );
   };
 
   const requestFromSharedCache = async (
@@ -56,9 +53,13 @@ export const createTileDownloader = (
     // A refresh must lose neither the stored OpenStreetMap data nor, while the
     // shared cache is down, the stored survey data.
     const stored = await tileCache.readTile(tileKey).catch(() => null);
-    const partialTile = sharedCacheError ? stored?.tile ?? null : tile;
+    const canReplaceStored =
+      !stored ||
+      (!hasOsmData(stored.tile) && isStale(stored, clock.getTimeMs()));
+    const partialTile =
+      stored && sharedCacheError ? removeOsmData(stored.tile) : tile;
     return {
-      tileToSave: stored ? null : tile,
+      tileToSave: canReplaceStored ? tile : null,
       incompleteTile: {tileKey, partialTile, sharedCacheError},
     };
   };
@@ -75,9 +76,15 @@ export const createTileDownloader = (
       const results = await Promise.all(
         tileKeys.map(tileKey => requestFromSharedCache(tileKey, signal)),
       );
-      await saveTiles(
-        results.flatMap(({tileToSave}) => tileToSave ?? []),
-        'sharedCache',
+      await tileRepository.saveTiles(
+        results
+          .flatMap(({tileToSave}) => tileToSave ?? [])
+          .map(tile => ({
+            tile,
+            source: 'sharedCache',
+            isProvisional: false,
+            ...createLifetime(clock.getTimeMs()),
+          })),
       );
       return results.flatMap(({incompleteTile}) => incompleteTile ?? []);
     },
@@ -91,18 +98,18 @@ export const createTileDownloader = (
         return;
       }
       assertOnline();
-      const partialTiles = new Map(
-        incompleteTiles.map(({tileKey, partialTile}) => [tileKey, partialTile]),
+      const tileKeys = incompleteTiles.map(({tileKey}) => tileKey);
+      const osmTiles = await overpassClient.fetchTiles(tileKeys, signal);
+      await tileRepository.saveTiles(
+        incompleteTiles.map(({partialTile, sharedCacheError}, index) => ({
+          tile: partialTile
+            ? mergeTiles(osmTiles[index], partialTile)
+            : osmTiles[index],
+          source: 'overpass',
+          isProvisional: sharedCacheError !== undefined,
+          ...createLifetime(clock.getTimeMs()),
+        })),
       );
-      const osmTiles = await overpassClient.fetchTiles(
-        [...partialTiles.keys()],
-        signal,
-      );
-      const tiles = osmTiles.map(osmTile => {
-        const partialTile = partialTiles.get(osmTile.tileKey);
-        return partialTile ? mergeTiles(osmTile, partialTile) : osmTile;
-      });
-      await saveTiles(tiles, 'overpass');
     },
   };
 };

@@ -15,7 +15,7 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
   const tiles = new Map<string, LoadedTile>();
   const pendingReads = new Map<string, Promise<LoadedTile | null>>();
   const retainers = new Set<{tileKeys: string[]}>();
-  /** Tiles in memory whose rows "Clear cache" removed. */
+  /** Tiles in memory whose rows the user has removed. */
   const clearedTiles = new WeakSet<LoadedTile>();
   const revision = createObservable(0);
 
@@ -101,9 +101,9 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
       await Promise.allSettled(loadedTiles.map(tileCache.writeTile));
     },
 
-    /** Keeps offline areas. A tile in use stays in memory until it is downloaded again. */
-    clearCache: async (): Promise<void> => {
-      await tileCache.removeUnpinnedTiles();
+    /** By default all of them. A tile in use stays in memory until it is downloaded again. */
+    removeUnpinnedTiles: async (tileKeys?: string[]): Promise<void> => {
+      await tileCache.removeUnpinnedTiles(tileKeys);
       const index = await tileCache.loadIndex();
       getUnretainedKeys().forEach(tileKey => tiles.delete(tileKey));
       for (const [tileKey, loadedTile] of tiles) {

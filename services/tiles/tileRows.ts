@@ -38,6 +38,11 @@ export const splitIntoRows = (body: string): string[] => {
   return [body.slice(0, end), ...splitIntoRows(body.slice(end))];
 };
 
+const decodeEntry = (text: string | null): CachedTile | null => {
+  const row = decodeRow(ENTRY_FORMAT, text ?? '');
+  return row.status === 'ok' ? row.value : null;
+};
+
 const getEntryKey = ({tileKey}: CachedTile) => ENTRY_PREFIX + tileKey;
 
 const getBodyKeys = ({tileKey, rowCount}: CachedTile) =>
@@ -59,12 +64,9 @@ export const createTileRows = (storage: KeyValueStorage) => ({
     const entries: CachedTile[] = [];
     for (const keys of splitIntoBatches(entryKeys, READ_BATCH_SIZE)) {
       const rows = await storage.getMany(keys);
-      for (const row of Object.values(rows)) {
-        const entry = decodeRow(ENTRY_FORMAT, row ?? '');
-        if (entry.status === 'ok') {
-          entries.push(entry.value);
-        }
-      }
+      entries.push(
+        ...Object.values(rows).flatMap(row => decodeEntry(row) ?? []),
+      );
     }
     const usedKeys = new Set(
       entries.flatMap(entry => [getEntryKey(entry), ...getBodyKeys(entry)]),
@@ -75,6 +77,9 @@ export const createTileRows = (storage: KeyValueStorage) => ({
     await Promise.allSettled(orphanKeys.map(key => storage.removeItem(key)));
     return entries;
   },
+
+  readEntry: async (tileKey: string): Promise<CachedTile | null> =>
+    decodeEntry(await storage.getItem(ENTRY_PREFIX + tileKey)),
 
   /** Null when the body is missing, corrupt or of another version. */
   readTile: async (entry: CachedTile): Promise<Tile | null> => {
