@@ -3,6 +3,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {TAB_BAR_HEIGHT} from '../../assets/tokens';
 import type {ToastContent} from '../../utils/toast';
+import {toastClearance} from '../../utils/toastClearance';
+import {useObservable} from '../../utils/useObservable';
 import ToastCard from './ToastCard';
 
 const TOAST_CONFIG = {
@@ -13,6 +15,7 @@ const TOAST_CONFIG = {
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const clearance = useObservable(toastClearance);
 
   return (
     <View style={styles.host}>
@@ -20,7 +23,7 @@ const ToastHost = () => {
         config={TOAST_CONFIG}
         type="message"
         position="bottom"
-        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 12}
+        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + Math.max(clearance, 12)}
       />
     </View>
   );

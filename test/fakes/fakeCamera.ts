@@ -1,27 +1,56 @@
 import {useEffect, useImperativeHandle} from 'react';
 import {createOrientation} from '../../domain/geo/orientation';
 import type {ArCamera} from '../../services/interfaces/arCamera';
+import {createObservable} from '../../utils/observable';
 
-const Preview: ArCamera['Preview'] = ({ref, onStateChange}) => {
-  useImperativeHandle(ref, () => ({
-    takeStill: async () => 'file:///still.jpg',
-  }));
-  useEffect(() => {
-    onStateChange({status: 'running', focalLengthRatio: 0.75, hasTorch: true});
-  }, [onStateChange]);
-  return null;
+/** A running camera. It is level and faces north until `orientationSample` is set. */
+export const createFakeCamera = () => {
+  const orientationSample = createObservable(createOrientation(0, 0));
+  const hardware = {
+    isCameraActive: false,
+    isTorchOn: false,
+    isSensorActive: false,
+  };
+
+  const Preview: ArCamera['Preview'] = ({
+    ref,
+    isActive,
+    isTorchOn,
+    onStateChange,
+  }) => {
+    useImperativeHandle(ref, () => ({
+      takeStill: async () => 'file:///still.jpg',
+    }));
+    useEffect(() => {
+      onStateChange({
+        status: 'running',
+        focalLengthRatio: 0.75,
+        hasTorch: true,
+      });
+    }, [onStateChange]);
+    useEffect(() => {
+      Object.assign(hardware, {isCameraActive: isActive, isTorchOn});
+    }, [isActive, isTorchOn]);
+    return null;
+  };
+
+  const OrientationSensor: ArCamera['OrientationSensor'] = ({
+    orientation,
+    onTrackingChange,
+  }) => {
+    useEffect(() => {
+      const emitSample = () => orientation.set(orientationSample.getValue());
+      const unsubscribe = orientationSample.subscribe(emitSample);
+      hardware.isSensorActive = true;
+      emitSample();
+      onTrackingChange({status: 'ok'});
+      return () => {
+        hardware.isSensorActive = false;
+        unsubscribe();
+      };
+    }, [orientation, onTrackingChange]);
+    return null;
+  };
+
+  return {Preview, OrientationSensor, orientationSample, hardware};
 };
-
-const OrientationSensor: ArCamera['OrientationSensor'] = ({
-  orientation,
-  onTrackingChange,
-}) => {
-  useEffect(() => {
-    orientation.set(createOrientation(0, 0));
-    onTrackingChange({status: 'ok'});
-  }, [orientation, onTrackingChange]);
-  return null;
-};
-
-/** A running camera that is level and faces north. */
-export const fakeCamera: ArCamera = {Preview, OrientationSensor};

@@ -3,7 +3,7 @@ import {createFakeBilling} from '../../dev/standIns/fakeBilling';
 import type {Services} from '../../services/interfaces/services';
 import {createObservable} from '../../utils/observable';
 import {ORIGIN} from '../builders';
-import {fakeCamera} from './fakeCamera';
+import {createFakeCamera} from './fakeCamera';
 import {fakeGeocoder} from './fakeGeocoder';
 import {createMemoryStorage} from './memoryStorage';
 
@@ -14,7 +14,7 @@ export const createFakeServices = (
   const clock = overrides.clock ?? {getTimeMs: () => Date.now()};
   return {
     billing: createFakeBilling(() => 'none', clock),
-    camera: fakeCamera,
+    camera: createFakeCamera(),
     clock,
     config: {
       appVersion: '1.0.0',

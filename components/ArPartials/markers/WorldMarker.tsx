@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {TRANSITION_MS} from '../../../assets/tokens';
 import {
   getMarkerPlacement,
   type MarkerAnchor,
@@ -27,12 +32,14 @@ const WorldMarker = ({
   children,
 }: WorldMarkerProps) => {
   const {pose, viewport} = useProjection();
+  const anchor = useDerivedValue(() =>
+    withTiming({lat, lng, heightM}, {duration: TRANSITION_MS}),
+  );
 
   const placementStyle = useAnimatedStyle(() => {
     const currentPose = pose.get();
     const placement =
-      currentPose &&
-      getMarkerPlacement(currentPose, viewport, {lat, lng, heightM});
+      currentPose && getMarkerPlacement(currentPose, viewport, anchor.get());
     const {x, y} = placement ?? OFF_SCREEN_POINT;
     return {
       transform: [
@@ -45,6 +52,7 @@ const WorldMarker = ({
 
   return (
     <Animated.View
+      testID="world-marker"
       style={[
         styles.marker,
         {width, height, zIndex, left: -width / 2, top: -height},

@@ -33,6 +33,9 @@ import ToggleButton from './ToggleButton';
 /** In a shorter window an ambiguous target card does not fit above full-size controls. */
 const MIN_FULL_LAYOUT_HEIGHT = 740;
 
+/** In a narrower window a notice does not fit beside the mini-map. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
 export type Torch = {isOn: boolean; onToggle(): void};
 
 type ArPanelsProps = {
@@ -63,17 +66,18 @@ const ArPanels = ({
   const bookmarkAddress = useBookmarkAction();
   const position = usePosition();
   const isLargeText = useIsLargeText();
-  const isCompact =
-    useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
+  const {width, height} = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
   const address = target?.address;
   const addressPointId = target?.point?.id;
   const bookmark = useStoreSelector(
     state =>
       address && selectBookmarkForAddress(state, address, addressPointId),
   );
-  // Large text leaves no room for a notice beside the mini-map.
+  const hasNotice = guidance !== null || remainingSeconds !== null;
   const hasRoomForMiniMap =
-    !isLargeText || (!guidance && remainingSeconds === null);
+    !hasNotice || (width >= MIN_SIDE_BY_SIDE_WIDTH && !isLargeText);
+  const hasRoomForBanner = !guidance || !isLargeText;
 
   const openFindSheet = useLatestCallback(() => {
     const sample = trackingStage.status === 'ok' ? orientation.get() : null;
@@ -88,7 +92,11 @@ const ArPanels = ({
   return (
     <PanelLayout
       isCompact={isCompact}
-      banner={<Banner trackingStage={trackingStage} onFind={openFindSheet} />}
+      banner={
+        hasRoomForBanner && (
+          <Banner trackingStage={trackingStage} onFind={openFindSheet} />
+        )
+      }
       notices={
         <>
           {guidance && (

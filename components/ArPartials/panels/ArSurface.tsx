@@ -30,11 +30,8 @@ const ArSurface = ({onLongPress, children}: ArSurfaceProps) => {
 
   return (
     <GestureDetector gesture={longPress}>
-      <View
-        testID="ar-surface"
-        style={StyleSheet.absoluteFill}
-        collapsable={false}>
-        <View style={styles.shade} aria-hidden>
+      <View style={StyleSheet.absoluteFill} collapsable={false}>
+        <View testID="ar-surface" style={styles.shade} aria-hidden>
           <Svg width="100%" height="100%">
             <Defs>
               <LinearGradient id="cameraShade" x1="0" y1="0" x2="0" y2="1">
@@ -58,7 +55,7 @@ const ArSurface = ({onLongPress, children}: ArSurfaceProps) => {
 };
 
 const styles = StyleSheet.create({
-  shade: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  shade: {position: 'absolute', inset: 0, pointerEvents: 'box-only'},
 });
 
 export default ArSurface;

@@ -59,7 +59,8 @@ const Banner = ({trackingStage, onFind}: BannerProps) => {
       return t('camera.banner.locating');
     }
     if (address) {
-      return t('camera.banner.near', {address: getAddressTitle(address)});
+      const title = getAddressTitle(address);
+      return isLargeText ? title : t('camera.banner.near', {address: title});
     }
     return t(
       hasGeocoderFailed ? 'camera.target.unavailable' : 'camera.banner.loading',
@@ -79,7 +80,7 @@ const Banner = ({trackingStage, onFind}: BannerProps) => {
         <AppText
           role="heading"
           variant={isLargeText ? 'captionStrong' : 'heading'}
-          numberOfLines={isLargeText ? 1 : 2}
+          numberOfLines={isLargeText && fix ? 1 : 3}
           style={styles.title}>
           {getTitle()}
         </AppText>

@@ -53,11 +53,15 @@ const GuidanceCard = ({
       contentStyle={styles.content}>
       <Icon
         source={hasArrived ? ArrivedIcon : DIRECTION_ICONS[direction]}
-        size={isCompact ? 22 : 28}
+        size={28}
         color={color}
       />
-      <View accessible style={styles.lines}>
-        {/* With large text the amber plate alone names the destination. */}
+      <View
+        accessible
+        role="summary"
+        aria-label={`${title}, ${progress}`}
+        style={styles.lines}>
+        {/* With large text the amber plate names the destination, and the arrow gives the side. */}
         {!isLargeText && (
           <AppText
             variant={isCompact ? 'smallStrong' : 'heading'}
@@ -71,7 +75,7 @@ const GuidanceCard = ({
           variant={isCompact ? 'captionStrong' : 'smallStrong'}
           color={color}
           isNumeric>
-          {progress}
+          {isLargeText && !hasArrived ? formatDistance(distanceM) : progress}
         </AppText>
       </View>
       <IconButton

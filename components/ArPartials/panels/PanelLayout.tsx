@@ -2,7 +2,9 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CAMERA_MARGIN} from '../../../assets/tokens';
+import {useIsLargeText} from '../../../context/useFontScale';
 import {useStoreSelector} from '../../../redux/hooks/storeHooks';
+import {useToastClearance} from '../../../utils/toastClearance';
 import {MINI_MAP_SIZES} from '../../MapPartials/miniMapSizes';
 import {RETICLE_SIZE} from './Reticle';
 
@@ -39,13 +41,17 @@ const PanelLayout = ({
       ? {marginLeft: miniMapMargin}
       : {marginRight: miniMapMargin};
   const isMiniMapAtTop = miniMapPos.y === 0;
+  // Without a target the controls are disabled, and a large failure message needs their room.
+  const hasLowerHalf = !useIsLargeText() || Boolean(targetCard);
+
+  useToastClearance(isSheetOpen ? 0 : controlsHeight);
 
   return (
     <View
       style={[
         styles.layout,
         isSheetOpen && styles.hidden,
-        {gap: RETICLE_SIZE + (isCompact ? 0 : 2 * gap)},
+        hasLowerHalf && {gap: RETICLE_SIZE + (isCompact ? 0 : 2 * gap)},
       ]}>
       <View style={styles.half}>
         <View
@@ -63,7 +69,8 @@ const PanelLayout = ({
           {notices}
         </View>
       </View>
-      <View style={styles.half}>
+      <View style={hasLowerHalf ? styles.half : styles.removed}>
+        {' '}
         <View style={[styles.half, !isMiniMapAtTop && besideMiniMap]}>
           {targetCard}
         </View>
@@ -75,7 +82,7 @@ const PanelLayout = ({
           {controls}
         </View>
       </View>
-      {bannerHeight > 0 && (
+      {controlsHeight > 0 && (
         <View
           style={[
             styles.miniMapArea,
@@ -98,6 +105,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   hidden: {opacity: 0},
+  removed: {display: 'none'},
   half: {flex: 1, pointerEvents: 'box-none'},
   shrinking: {flexShrink: 1, pointerEvents: 'box-none'},
   notices: {alignItems: 'flex-start'},

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {cameraColors} from '../../../assets/colors/colors';
 import {radii} from '../../../assets/tokens';
+import {useIsLargeText} from '../../../context/useFontScale';
 import type {RangeMethod} from '../../../models/target';
 import AppText from '../../Reusable/AppText';
 import Icon from '../../Reusable/Icon';
@@ -21,14 +22,22 @@ type RangeBadgeProps = {method: RangeMethod};
 
 const RangeBadge = ({method}: RangeBadgeProps) => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {icon, backgroundColor, color} = APPEARANCES[method];
+  const label = t(`common.rangeMethod.${method}`);
 
   return (
-    <View style={[styles.badge, {backgroundColor}]}>
-      <Icon source={icon} size={14} color={color} />
-      <AppText variant="captionStrong" color={color} numberOfLines={1}>
-        {t(`common.rangeMethod.${method}`)}
-      </AppText>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.badge, {backgroundColor}]}>
+      <Icon source={icon} size={isLargeText ? 26 : 14} color={color} />
+      {!isLargeText && (
+        <AppText variant="captionStrong" color={color}>
+          {label}
+        </AppText>
+      )}
     </View>
   );
 };

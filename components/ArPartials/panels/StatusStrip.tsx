@@ -52,7 +52,7 @@ const StatusStrip = ({pipeline, accuracyM}: StatusStripProps) => {
           </View>
         );
       })}
-      {accuracyM !== undefined && (
+      {accuracyM !== undefined && !isLargeText && (
         <AppText
           variant="caption"
           isMuted

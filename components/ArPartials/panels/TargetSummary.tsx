@@ -27,9 +27,9 @@ const TargetSummary = ({
     <View style={[styles.summary, isCompact && styles.compact]}>
       <View style={styles.lines}>
         <AppText
-          variant={isLargeText ? 'smallStrong' : titleVariant}
+          variant={isLargeText ? 'captionStrong' : titleVariant}
           isMuted={isPending}
-          numberOfLines={2}>
+          numberOfLines={isLargeText && address ? 1 : 3}>
           {address
             ? getAddressTitle(address)
             : t(
