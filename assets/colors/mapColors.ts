@@ -13,6 +13,7 @@ const lightMapColors = {
   user: '#028391',
   markerOutline: '#FFFFFF',
   pinStem: '#055083',
+  cardBorder: '#DFE7EC',
 };
 
 const darkMapColors: typeof lightMapColors = {
@@ -29,6 +30,7 @@ const darkMapColors: typeof lightMapColors = {
   user: '#4FD8E0',
   markerOutline: '#FFFFFF',
   pinStem: '#FFFFFF',
+  cardBorder: '#4A5F8A',
 };
 
 export const getMapColors = (isDark: boolean) =>

@@ -2,12 +2,10 @@ import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import CloseIcon from 'lucide-static/icons/x.svg';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {radii, shadows} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import {getAddressTitle, getPlateText} from '../../domain/address/addressText';
 import {isBookmark, type SavedItem} from '../../models/savedItem';
 import AppText from '../Reusable/AppText';
-import Card from '../Reusable/Card';
 import Divider from '../Reusable/Divider';
 import Icon from '../Reusable/Icon';
 import IconButton from '../Reusable/IconButton';
@@ -15,6 +13,7 @@ import MemoBubble from '../Reusable/MemoBubble';
 import NumberPlate from '../Reusable/NumberPlate';
 import Touchable from '../Reusable/Touchable';
 import {getClusterTitle} from './itemMarkers';
+import MapCard from './MapCard';
 
 type ClusterListProps = {
   items: SavedItem[];
@@ -50,7 +49,7 @@ const ClusterList = ({items, onItemPress, onClose}: ClusterListProps) => {
   };
 
   return (
-    <Card style={[styles.card, {borderColor: colors.border}]}>
+    <MapCard style={styles.card}>
       <FlatList
         data={items}
         renderItem={renderItem}
@@ -70,7 +69,7 @@ const ClusterList = ({items, onItemPress, onClose}: ClusterListProps) => {
           </View>
         }
       />
-    </Card>
+    </MapCard>
   );
 };
 
@@ -79,9 +78,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     maxHeight: '45%',
     paddingVertical: 4,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-    boxShadow: shadows.floating,
   },
   header: {
     flexDirection: 'row',

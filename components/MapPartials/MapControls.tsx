@@ -7,7 +7,6 @@ import MinusIcon from 'lucide-static/icons/minus.svg';
 import PlusIcon from 'lucide-static/icons/plus.svg';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {shadows} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsLargeText} from '../../context/useFontScale';
 import {getVisibleBounds} from '../../domain/map/mapCamera';
@@ -15,11 +14,11 @@ import {MAX_ZOOM, MIN_ZOOM, type MapSize} from '../../domain/map/worldCamera';
 import {useStoreDispatch} from '../../redux/hooks/storeHooks';
 import {openSheet} from '../../redux/slices/sheetSlice';
 import AppText from '../Reusable/AppText';
-import Card from '../Reusable/Card';
 import Divider from '../Reusable/Divider';
 import Icon from '../Reusable/Icon';
 import IconButton from '../Reusable/IconButton';
 import Touchable from '../Reusable/Touchable';
+import MapCard from './MapCard';
 import type {MapCameraControl} from './useMapCamera';
 
 const BUTTON_SIZE = 48;
@@ -36,7 +35,6 @@ const MapControls = ({control, size, hasPosition}: MapControlsProps) => {
   const isLargeText = useIsLargeText();
   const dispatch = useStoreDispatch();
   const {camera} = control;
-  const cardStyle = [styles.card, {borderColor: colors.border}];
   const buttonProps = {size: BUTTON_SIZE, color: colors.accent};
   const locateIcon = control.isFollowing ? FollowingIcon : LocateIcon;
 
@@ -47,7 +45,7 @@ const MapControls = ({control, size, hasPosition}: MapControlsProps) => {
 
   return (
     <View style={styles.row}>
-      <Card style={[cardStyle, styles.shrinkable]}>
+      <MapCard style={[styles.pill, styles.shrinkable]}>
         <Touchable
           accessibilityLabel={t('map.saveArea')}
           onPress={saveArea}
@@ -59,19 +57,19 @@ const MapControls = ({control, size, hasPosition}: MapControlsProps) => {
             </AppText>
           )}
         </Touchable>
-      </Card>
+      </MapCard>
       <View style={styles.column}>
         {control.hasItems && (
-          <Card style={cardStyle}>
+          <MapCard style={styles.pill}>
             <IconButton
               {...buttonProps}
               icon={ShowAllIcon}
               label={t('map.showAll')}
               onPress={control.showAllItems}
             />
-          </Card>
+          </MapCard>
         )}
-        <Card style={cardStyle}>
+        <MapCard style={styles.pill}>
           <IconButton
             {...buttonProps}
             icon={PlusIcon}
@@ -87,8 +85,8 @@ const MapControls = ({control, size, hasPosition}: MapControlsProps) => {
             disabled={camera.zoom <= MIN_ZOOM}
             onPress={() => control.changeZoom(-1)}
           />
-        </Card>
-        <Card style={cardStyle}>
+        </MapCard>
+        <MapCard style={styles.pill}>
           <IconButton
             {...buttonProps}
             icon={hasPosition ? locateIcon : NoLocationIcon}
@@ -96,7 +94,7 @@ const MapControls = ({control, size, hasPosition}: MapControlsProps) => {
             disabled={!hasPosition}
             onPress={control.followUser}
           />
-        </Card>
+        </MapCard>
       </View>
     </View>
   );
@@ -111,11 +109,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: {gap: 10, pointerEvents: 'box-none'},
-  card: {
-    borderRadius: BUTTON_SIZE / 2 + 1,
-    borderWidth: 1,
-    boxShadow: shadows.floating,
-  },
+  pill: {borderRadius: BUTTON_SIZE / 2 + 1},
   shrinkable: {flexShrink: 1},
   saveButton: {
     minHeight: BUTTON_SIZE,

@@ -2,15 +2,14 @@ import CloseIcon from 'lucide-static/icons/x.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {radii, shadows} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import Button from '../Reusable/Button';
-import Card from '../Reusable/Card';
 import type {IconSource} from '../Reusable/Icon';
 import IconBadge from '../Reusable/IconBadge';
 import IconButton from '../Reusable/IconButton';
+import MapCard from './MapCard';
 
 export type MapNoticeContent = {
   icon: IconSource;
@@ -32,7 +31,7 @@ const MapNotice = ({notices}: MapNoticeProps) => {
   }
 
   return (
-    <Card style={[styles.card, {borderColor: colors.border}]}>
+    <MapCard style={styles.card}>
       {!isLargeText && (
         <View style={styles.icon}>
           <IconBadge icon={notice.icon} size={36} />
@@ -60,7 +59,7 @@ const MapNotice = ({notices}: MapNoticeProps) => {
         onPress={() => setClosedMessages([...closedMessages, notice.message])}
         style={styles.closeButton}
       />
-    </Card>
+    </MapCard>
   );
 };
 
@@ -71,9 +70,6 @@ const styles = StyleSheet.create({
     maxHeight: '45%',
     marginTop: 8,
     paddingLeft: 12,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-    boxShadow: shadows.floating,
   },
   icon: {marginTop: 12, marginRight: 12},
   content: {flexGrow: 1, justifyContent: 'center', gap: 8, paddingVertical: 11},

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 import ThemeProvider from '../../context/ThemeProvider';
 import type {Coordinates} from '../../models/coordinates';
@@ -11,7 +11,9 @@ import {MINI_MAP_SIZES} from './miniMapSizes';
 import {useLayoutSize} from './useLayoutSize';
 
 /** In less room than this the mini-map is hidden. */
-const MIN_SIDE_LENGTH = 64;
+const MIN_SIDE_LENGTH = 60;
+/** In a shorter window it shrinks, to keep clear of the plates beside the reticle. */
+const FULL_SIZE_WINDOW_HEIGHT = 740;
 
 type MiniMapProps = {
   position: Coordinates;
@@ -22,8 +24,13 @@ type MiniMapProps = {
 const MiniMap = ({position, orientation}: MiniMapProps) => {
   const {size: area, onLayout} = useLayoutSize();
   const sizeSetting = useStoreSelector(state => state.settings.miniMapSize);
+  const scale = Math.min(
+    1,
+    useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT,
+  );
+  const preferredLength = Math.round(MINI_MAP_SIZES[sizeSetting] * scale);
   const sideLength = area
-    ? Math.min(MINI_MAP_SIZES[sizeSetting], area.width, area.height)
+    ? Math.min(preferredLength, area.width, area.height)
     : 0;
 
   return (

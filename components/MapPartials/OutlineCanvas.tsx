@@ -37,7 +37,10 @@ const OutlineCanvas = ({
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.canvas, size, transformStyle]}>
+    <Animated.View
+      testID="outline-canvas"
+      aria-hidden
+      style={[styles.canvas, size, transformStyle]}>
       {tiles.length > 0 && (
         <Svg width={size.width} height={size.height}>
           <OutlineShapes {...layerProps} />

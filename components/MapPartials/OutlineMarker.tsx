@@ -40,6 +40,7 @@ const OutlineMarker = ({
 
   return (
     <Animated.View
+      testID="outline-marker"
       style={[
         styles.marker,
         !button && styles.inert,

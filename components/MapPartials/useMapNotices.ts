@@ -4,9 +4,7 @@ import NoLocationIcon from 'lucide-static/icons/locate-off.svg';
 import LocateIcon from 'lucide-static/icons/locate.svg';
 import MapIcon from 'lucide-static/icons/map.svg';
 import ZoomInIcon from 'lucide-static/icons/zoom-in.svg';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCachedTiles} from '../../context/useCachedTiles';
 import {usePositionState} from '../../context/usePosition';
 import {getDrawnTileKeys, MIN_STREET_ZOOM} from '../../domain/map/mapDrawing';
 import type {MapSize} from '../../domain/map/worldCamera';
@@ -14,28 +12,7 @@ import {useLocationProblem} from '../PermissionPartials/useLocationProblem';
 import type {MapNoticeContent} from './MapNotice';
 import type {MapCameraControl} from './useMapCamera';
 import type {MapSurfaceState} from './useMapSurface';
-
-/** Longer than reading tiles from storage takes. */
-const MISSING_TILES_DELAY_MS = 600;
-
-const useAreTilesMissing = (tileKeys: string[]): boolean => {
-  const tiles = useCachedTiles(tileKeys);
-  const isEmpty = tileKeys.length > 0 && tiles.length === 0;
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-
-  useEffect(() => {
-    setHasDelayElapsed(false);
-    if (isEmpty) {
-      const timer = setTimeout(
-        () => setHasDelayElapsed(true),
-        MISSING_TILES_DELAY_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [isEmpty]);
-
-  return isEmpty && hasDelayElapsed;
-};
+import {useTileCoverage} from './useTileCoverage';
 
 const useLocationNotice = (): MapNoticeContent | null => {
   const {t} = useTranslation();
@@ -65,7 +42,7 @@ export const useMapNotices = (
 ): MapNoticeContent[] => {
   const {t} = useTranslation();
   const locationNotice = useLocationNotice();
-  const areTilesMissing = useAreTilesMissing(
+  const coverage = useTileCoverage(
     isMapbox ? [] : getDrawnTileKeys(camera, size),
   );
 
@@ -77,11 +54,13 @@ export const useMapNotices = (
       action: {label: t('common.retry'), onPress: retryTiles},
     });
   }
-  if (areTilesMissing) {
+  if (coverage === 'notCached') {
     notices.push({
       icon: MapIcon,
       message: t(isOnline ? 'map.notice.noData' : 'map.notice.noDataOffline'),
     });
+  } else if (coverage === 'unmapped') {
+    notices.push({icon: MapIcon, message: t('map.notice.unmapped')});
   } else if (!isMapbox && camera.zoom < MIN_STREET_ZOOM) {
     notices.push({icon: ZoomInIcon, message: t('map.notice.zoomedOut')});
   } else if (!isOnline) {

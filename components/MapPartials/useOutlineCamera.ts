@@ -62,7 +62,6 @@ export const useOutlineCamera = (props: MapSurfaceProps) => {
     };
 
     const pan = Gesture.Pan()
-      .withTestId('mapPan')
       .enabled(isInteractive)
       .averageTouches(true)
       .onStart(() => scheduleOnRN(beginGesture))
@@ -80,7 +79,6 @@ export const useOutlineCamera = (props: MapSurfaceProps) => {
         ),
       );
     const pinch = Gesture.Pinch()
-      .withTestId('mapPinch')
       .enabled(isInteractive)
       .onStart(() => scheduleOnRN(beginGesture))
       .onChange(({scaleChange, focalX, focalY}) =>
@@ -90,7 +88,6 @@ export const useOutlineCamera = (props: MapSurfaceProps) => {
       )
       .onEnd(() => finishGesture(animatedCamera.get()));
     const doubleTap = Gesture.Tap()
-      .withTestId('mapDoubleTap')
       .enabled(isInteractive)
       .numberOfTaps(2)
       .onStart(({x, y}) => finishGesture(getZoomedCamera(1, x, y)));

@@ -7,7 +7,8 @@ import type {MapSize} from './worldCamera';
 const MAX_STREET_LABEL_COUNT = 16;
 export const MAX_NUMBER_LABEL_COUNT = 160;
 
-const LABEL_GAP = 3;
+/** Wide enough that 9 beside 11 is not read as 911. */
+const LABEL_GAP = 5;
 /** Street names prefer this distance from the centre, where the user's marker is. */
 const STREET_LABEL_CENTER_DISTANCE = 110;
 /** The size of a typical marker, which stands above its position. */
