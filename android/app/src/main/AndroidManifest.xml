@@ -34,6 +34,7 @@
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl"
         tools:targetApi="33">
 
         <meta-data
