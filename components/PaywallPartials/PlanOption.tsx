@@ -38,6 +38,7 @@ const PlanOption = ({
     {
       style: 'currency',
       currency: product.currency,
+      currencyDisplay: 'narrowSymbol',
     },
   );
   const borderColor = isSelected ? colors.accent : colors.surface;

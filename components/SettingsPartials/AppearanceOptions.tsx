@@ -21,17 +21,14 @@ const AppearanceOptions = () => {
   );
 
   return (
-    <View
-      role="radiogroup"
-      style={isLargeText ? styles.stacked : styles.inLine}>
+    <View style={isLargeText ? styles.stacked : styles.inLine}>
       {APPEARANCE_OPTIONS.map(appearance => {
         const isSelected = appearance === selectedAppearance;
         const borderColor = isSelected ? colors.accent : colors.border;
         return (
           <Touchable
             key={appearance}
-            role="radio"
-            aria-checked={isSelected}
+            aria-selected={isSelected}
             onPress={() => dispatch(changeSettings({appearance}))}
             style={styles.option}>
             <View style={[styles.thumbnail, {borderColor}]}>

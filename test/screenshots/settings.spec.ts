@@ -16,7 +16,7 @@ const ACCESS_STATES = [
   {
     name: 'cancelled',
     options: {simulator: {billing: 'cancelled'}},
-    text: 'active until',
+    text: 'Active until',
   },
 ];
 
