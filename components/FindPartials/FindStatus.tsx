@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {useAnnouncement} from '../../utils/useAnnouncement';
-import {useLocationProblem} from '../PermissionPartials/useLocationProblem';
 import AppText from '../Reusable/AppText';
 import Button from '../Reusable/Button';
 import IconBadge from '../Reusable/IconBadge';
@@ -21,14 +20,16 @@ const STATUS_ICONS = {
   noAddresses: NoAddressesIcon,
 };
 
-type FindStatusProps = {status: keyof typeof STATUS_ICONS};
+type FindStatusProps = {
+  status: keyof typeof STATUS_ICONS;
+  /** A cause that the user can remove. It replaces the status's own message. */
+  problem?: {message: string; actionLabel: string; resolve(): void};
+};
 
 /** Says why there is nothing to search, and what to do. */
-const FindStatus = ({status}: FindStatusProps) => {
+const FindStatus = ({status, problem}: FindStatusProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const locationProblem = useLocationProblem();
-  const problem = status === 'noLocation' ? locationProblem : null;
   const icon = STATUS_ICONS[status];
   const title = t(`find.${status}.title`);
   useAnnouncement(title);

@@ -10,7 +10,7 @@ import {useStartGuidance} from '../ArPartials/useStartGuidance';
 import AppText from '../Reusable/AppText';
 import Divider from '../Reusable/Divider';
 import NoMatchNotice from './NoMatchNotice';
-import ResultRow from './ResultRow';
+import ResultRow, {getPlateColumnWidth} from './ResultRow';
 
 type ResultListProps = {
   query: string;
@@ -29,6 +29,9 @@ const ResultList = ({
   const {t} = useTranslation();
   const startGuidance = useStartGuidance();
   const hasMatch = kind !== 'closest' && results.length > 0;
+  const plateColumnWidth = getPlateColumnWidth(
+    results.map(({address}) => address),
+  );
   useAnnouncement(
     hasMatch
       ? t('find.firstResult', {address: getAddressTitle(results[0].address)})
@@ -61,6 +64,7 @@ const ResultList = ({
               distanceM={Math.hypot(east, north)}
               bearingDeg={getVectorBearingDeg(east, north)}
               facingDeg={facingDeg}
+              plateColumnWidth={plateColumnWidth}
               onPress={() =>
                 startGuidance({kind: 'address', address, addressPointId})
               }

@@ -5,6 +5,7 @@ import {useIsLargeText} from '../../context/useFontScale';
 import {getAddressTitle, getPlateText} from '../../domain/address/addressText';
 import {joinText} from '../../domain/address/joinText';
 import {getRelativeDirection} from '../../domain/geo/direction';
+import {getPlateMetrics} from '../../domain/labels/plateMetrics';
 import type {Address} from '../../models/addressPoint';
 import {useDistanceFormatter} from '../../utils/useDistanceFormatter';
 import AppText from '../Reusable/AppText';
@@ -12,12 +13,28 @@ import IconBadge from '../Reusable/IconBadge';
 import NumberPlate from '../Reusable/NumberPlate';
 import Touchable from '../Reusable/Touchable';
 
+const PLATE_HEIGHT = 38;
+/** Fits five digits. A wider plate, such as a house name, indents only its own row. */
+const MAX_PLATE_COLUMN_WIDTH = 88;
+
+/** The width that aligns the titles of the rows for `addresses`. */
+export const getPlateColumnWidth = (addresses: Address[]): number =>
+  Math.max(
+    0,
+    ...addresses
+      .map(
+        address => getPlateMetrics(getPlateText(address), PLATE_HEIGHT).width,
+      )
+      .filter(width => width <= MAX_PLATE_COLUMN_WIDTH),
+  );
+
 type ResultRowProps = {
   address: Address;
   distanceM: number;
   bearingDeg: number;
   /** Null hides the direction. */
   facingDeg: number | null;
+  plateColumnWidth: number;
   onPress(): void;
 };
 
@@ -26,6 +43,7 @@ const ResultRow = ({
   distanceM,
   bearingDeg,
   facingDeg,
+  plateColumnWidth,
   onPress,
 }: ResultRowProps) => {
   const {t} = useTranslation();
@@ -44,10 +62,10 @@ const ResultRow = ({
   const note = address.isApproximate ? t('find.approximate') : undefined;
 
   const plate = (
-    <View style={styles.plate}>
+    <View style={{minWidth: plateColumnWidth}}>
       <NumberPlate
         text={getPlateText(address)}
-        height={isLargeText ? 48 : 38}
+        height={isLargeText ? 48 : PLATE_HEIGHT}
       />
     </View>
   );
@@ -97,7 +115,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 12,
   },
-  plate: {minWidth: 50},
   description: {flex: 1},
 });
 

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useIsLargeText} from '../../context/useFontScale';
 import {useNearbyScene} from '../../context/useNearbyScene';
 import {usePositionState} from '../../context/usePosition';
 import {toLocalPoint} from '../../domain/geo/localFrame';
@@ -8,6 +9,7 @@ import NumberSearchField from '../FindPartials/NumberSearchField';
 import ResultList from '../FindPartials/ResultList';
 import {useAddressSearch} from '../FindPartials/useAddressSearch';
 import {useFacingDeg} from '../FindPartials/useFacingDeg';
+import {useLocationProblem} from '../PermissionPartials/useLocationProblem';
 import Sheet from './Sheet';
 
 const STATUS_WITHOUT_ADDRESSES = {
@@ -20,14 +22,19 @@ type FindSheetProps = {request: FindRequest};
 
 const FindSheet = ({request}: FindSheetProps) => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {scene, status} = useNearbyScene();
   const positionState = usePositionState();
   const position =
     positionState.status === 'ok' ? positionState.position : null;
+  const locationProblem = useLocationProblem();
   const {facingDeg, sensorElement} = useFacingDeg(request.headingDeg);
   const {query, setQuery, outcome} = useAddressSearch(scene, position);
 
   const renderContent = () => {
+    if (!position && locationProblem) {
+      return <FindStatus status="noLocation" problem={locationProblem} />;
+    }
     if (!position) {
       return (
         <FindStatus
@@ -60,7 +67,8 @@ const FindSheet = ({request}: FindSheetProps) => {
 
   return (
     <Sheet
-      title={t('find.title')}
+      // A second title line would leave no room above the keyboard.
+      title={t(isLargeText ? 'find.shortTitle' : 'find.title')}
       isFullHeight
       header={<NumberSearchField query={query} onChangeQuery={setQuery} />}>
       {renderContent()}

@@ -7,15 +7,22 @@ import {getTileBounds} from '../geo/tiles';
  */
 const MARGIN_RATIO = 0.05;
 
-const FEATURE_SELECTORS = [
-  'nwr["addr:housenumber"]',
-  'nwr["addr:housename"]',
-  'way["addr:interpolation"]',
-  'way["building"]',
-  'relation["building"]',
-  'node["entrance"]',
-  'way["highway"]',
+type OsmFeature = {type: 'node' | 'way' | 'relation' | 'nwr'; key: string};
+
+/** The elements that `readOsmElements` uses, besides `associatedStreet` relations. */
+export const OSM_FEATURES: OsmFeature[] = [
+  {type: 'nwr', key: 'addr:housenumber'},
+  {type: 'nwr', key: 'addr:housename'},
+  {type: 'way', key: 'addr:interpolation'},
+  {type: 'way', key: 'building'},
+  {type: 'relation', key: 'building'},
+  {type: 'node', key: 'entrance'},
+  {type: 'way', key: 'highway'},
 ];
+
+const FEATURE_SELECTORS = OSM_FEATURES.map(
+  ({type, key}) => `${type}["${key}"]`,
+);
 
 const getQueryBounds = (tileKey: string): Bounds => {
   const {west, south, east, north} = getTileBounds(tileKey);

@@ -10,6 +10,8 @@ import {isDigitToken, isNumberSuffix} from './streetWords';
 
 /** A difference in the first part of a number, such as the block, outweighs any in the second. */
 const FIRST_PART_WEIGHT = 1000;
+/** 24 and 28 are next to 26; 25 and 27 are across the street. */
+const OPPOSITE_SIDE_PENALTY = 2;
 
 const isNumberToken = (token: string) =>
   isDigitToken(token) || isNumberSuffix(token);
@@ -43,8 +45,11 @@ const getNumberDifference = (
   if (range && first >= range.first && first <= range.last) {
     return 0;
   }
+  const difference = Math.abs(Number(tokens[0]) - first);
+  const sidePenalty =
+    point.street && difference % 2 === 1 ? OPPOSITE_SIDE_PENALTY : 0;
   return (
-    FIRST_PART_WEIGHT * Math.abs(Number(tokens[0]) - first) +
+    FIRST_PART_WEIGHT * (difference + sidePenalty) +
     Math.abs((Number(tokens[1]) || 0) - second)
   );
 };
