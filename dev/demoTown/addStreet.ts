@@ -17,7 +17,7 @@ export const TERRACED: HouseType = {
   widthM: 5.2,
   depthM: 9,
   setbackM: 6,
-  entranceOffsetsM: [0, 0, -1.6, 1.6],
+  entranceOffsetsM: [0, -0.9, -1.6, 1.6],
 };
 
 export const DETACHED: HouseType = {

@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../domain/durations';
 import {previewArea} from '../simulator/previewArea';
 import {resetToFreshInstall} from '../simulator/seed';
 import {MAX_FONT_SCALE} from '../simulator/simulatorState';
@@ -5,7 +6,6 @@ import {CheckboxField, EnumField, RangeField, SelectField} from './fields';
 import PositionFields from './PositionFields';
 
 const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const CLOCK_OFFSETS_MS = {
   '1 day back': -DAY_MS,

@@ -7,6 +7,7 @@ type Font = (typeof typography)[keyof typeof typography];
 const MAX_SCALES_BY_TEST_ID = {
   'memo-bubble': 1.3,
   'cluster-pin': 1,
+  'photo-caption': 1,
   'map-attribution': 1,
 };
 

@@ -53,17 +53,23 @@ const CameraPreview = ({
     () => ({eye: toLocalPoint(model.frame, {lat, lng}), headingDeg, pitchDeg}),
     [model, lat, lng, headingDeg, pitchDeg],
   );
+  const getIsRunning = useLatestCallback(() => isRunning);
   const emitDepthSamples = useLatestCallback(() =>
     onDepthSamples(sampleDepth(model.walls, viewpoint)),
   );
 
   useImperativeHandle(ref, () => ({
-    takeStill: async () => canvasRef.current!.toDataURL('image/jpeg'),
+    takeStill: async () => {
+      if (!getIsRunning()) {
+        throw new Error('takeStill was called while the camera is not running');
+      }
+      return canvasRef.current!.toDataURL('image/jpeg');
+    },
   }));
 
   useEffect(() => {
-    onStateChange(getCameraState(camera));
-  }, [onStateChange, camera]);
+    onStateChange(getCameraState(isActive ? camera : 'starting'));
+  }, [onStateChange, isActive, camera]);
 
   useEffect(() => {
     if (camera === 'running') {

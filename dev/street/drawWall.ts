@@ -71,15 +71,18 @@ const shadeColor = (color: string, {normal}: Wall): string =>
 
 /** Over a party wall the roof is an upright gable. */
 const drawRoof = (fillPolygons: FillPolygons, wall: Wall): void => {
-  const {lengthM, hipLengthsM, isPartyWall, style} = wall;
-  const insetM = isPartyWall ? 0 : ROOF_DEPTH_M;
-  const topM = style.heightM + ROOF_HEIGHT_M;
+  const {lengthM, isPartyWall, style} = wall;
+  const [startHipM, endHipM] = wall.hipLengthsM;
+  // On a short wall the hips meet below the full height.
+  const scale = lengthM / Math.max(lengthM, startHipM + endHipM);
+  const insetM = isPartyWall ? 0 : scale * ROOF_DEPTH_M;
+  const topM = style.heightM + scale * ROOF_HEIGHT_M;
   fillPolygons(shadeColor(isPartyWall ? style.wallColor : ROOF_COLOR, wall), [
     [
       getWallPoint(wall, -OVERLAP_M, style.heightM),
       getWallPoint(wall, lengthM + OVERLAP_M, style.heightM),
-      getWallPoint(wall, lengthM - hipLengthsM[1] + OVERLAP_M, topM, insetM),
-      getWallPoint(wall, hipLengthsM[0] - OVERLAP_M, topM, insetM),
+      getWallPoint(wall, lengthM - scale * endHipM + OVERLAP_M, topM, insetM),
+      getWallPoint(wall, scale * startHipM - OVERLAP_M, topM, insetM),
     ],
   ]);
 };

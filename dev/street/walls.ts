@@ -71,7 +71,7 @@ const getHipLengthM = (
   return clamp(
     ROOF_DEPTH_M * Math.tan(turnRad / 2),
     -ROOF_DEPTH_M,
-    wall.lengthM / 2,
+    5 * ROOF_DEPTH_M,
   );
 };
 

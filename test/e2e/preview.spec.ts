@@ -1,5 +1,6 @@
 import {DEMO_POSES} from '../../dev/demoTown/poses';
 import {getPlanarDistanceM} from '../../domain/geo/planarDistance';
+import {getTargetCard} from './arLocators';
 import {expect, test} from './support/fixtures';
 
 const openWithPanel = async (app, page) => {
@@ -43,4 +44,19 @@ test('a position reached with the keys survives a restart', async ({
   expect(getPlanarDistanceM(DEMO_POSES.terrace.position, position)).toBeCloseTo(
     2,
   );
+});
+
+test('dragging the camera picture turns to the next house', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await expect(getTargetCard(page)).toContainText('17 Linden Street');
+
+  await page.mouse.move(140, 200);
+  await page.mouse.down();
+  await page.mouse.move(60, 200, {steps: 2});
+  await page.mouse.up();
+
+  await expect(getTargetCard(page)).toContainText('19 Linden Street');
 });

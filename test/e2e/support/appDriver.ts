@@ -1,9 +1,10 @@
 import type {CDPSession, Page} from '@playwright/test';
 import type {SimulatorState} from '../../../dev/simulator/simulatorState';
+import {DAY_MS} from '../../../domain/durations';
 import type {Settings} from '../../../models/settings';
 import {buildReturningUserRows} from '../../returningUser';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export {DAY_MS};
 
 /** Screen sizes and safe-area insets of three iPhones, in dp. */
 const PHONES = {
