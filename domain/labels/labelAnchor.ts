@@ -18,7 +18,7 @@ const RETAINED_OCCLUSION_TOLERANCE_M = 4;
 
 const ON_WALL_TOLERANCE_M = 0.01;
 
-type AnchorOptions = {
+export type AnchorOptions = {
   door: LocalPoint;
   /** The address's mapped position. */
   site: LocalPoint;
@@ -47,7 +47,7 @@ const getSelfOcclusionDepthM = (
 export const selectLabelAnchor = (
   buffer: DepthBuffer,
   {door, site, previousAnchor, samples}: AnchorOptions,
-  isAllowed: (anchor: LocalPoint) => boolean,
+  isAllowed: (anchor: LocalPoint) => boolean = () => true,
 ): LocalPoint => {
   const allowedSamples = samples.filter(({position}) => isAllowed(position));
   if (allowedSamples.length === 0) {

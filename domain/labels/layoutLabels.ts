@@ -9,7 +9,11 @@ import {
   getPlateHeight,
   TARGET_PLATE_HEIGHT,
 } from './labelSize';
-import {findStemLength, MAX_STEM_LENGTH, type PlacedPlate} from './plateLayout';
+import {
+  findStemLength,
+  getMaxStemLength,
+  type PlacedPlate,
+} from './plateLayout';
 import {getPlateMetrics} from './plateMetrics';
 
 /** A shown label ranks as if this much nearer, so that near ties do not swap. */
@@ -79,7 +83,7 @@ export const layoutLabels = (
       placedPlates,
       previous?.stemLength,
     );
-    if (isPinned || stemLength <= MAX_STEM_LENGTH) {
+    if (isPinned || stemLength <= getMaxStemLength(plate, placedPlates)) {
       placedPlates.push({plate, stemLength});
       const label = {point, anchor, heightM, plateHeight, stemLength};
       const group = isPinned || isOnScreen ? onScreenLabels : offScreenLabels;

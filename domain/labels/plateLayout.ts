@@ -5,8 +5,8 @@
 /** dp. */
 const MIN_STEM_LENGTH = 14;
 
-/** Clears one ordinary plate, so that plates stand in two rows at most. */
-export const MAX_STEM_LENGTH = 64;
+/** A stem may exceed its neighbour's height by this much: enough for two rows of plates, not three. */
+const MAX_STEM_EXCESS = 36;
 
 /** Between two plates; also covers the few centimetres walked between updates. */
 const MIN_GAP = 4;
@@ -75,3 +75,10 @@ export const findStemLength = (
     .every(({min, max}) => previousLength <= min || previousLength >= max);
   return isPreviousClear ? previousLength : shortestLength;
 };
+
+export const getMaxStemLength = (plate: Plate, placed: PlacedPlate[]): number =>
+  MAX_STEM_EXCESS +
+  Math.max(
+    0,
+    ...findNeighbors(plate, placed, ENTRY_GAP).map(other => other.plate.height),
+  );

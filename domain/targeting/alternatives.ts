@@ -14,8 +14,8 @@ const UNAMBIGUOUS_SHARE = 0.86;
 /** The share must move this far past the threshold to show or hide the alternatives. */
 const SHARE_HYSTERESIS = 0.04;
 
-/** A rival needs this many times the share of a shown alternative to replace it. */
-const HYSTERESIS_FACTOR = 2;
+/** A rival needs this much more share than a shown alternative to replace it. */
+const REPLACEMENT_MARGIN = 0.06;
 
 /** Reaches the next house or the next frontage number on either side. */
 const NEIGHBOR_RADIUS_M = 30;
@@ -68,6 +68,24 @@ const selectDistinctPlates = (
   return selected;
 };
 
+const rankRivals = (
+  candidates: Candidate[],
+  shown: AddressPoint[],
+): AddressPoint[] => {
+  const scores = new Map(shown.map(point => [point, REPLACEMENT_MARGIN]));
+  for (const {hit, share, isUnderReticle} of candidates) {
+    if (hit?.point) {
+      scores.set(
+        hit.point,
+        (scores.get(hit.point) ?? 0) + (isUnderReticle ? 1 : share),
+      );
+    }
+  }
+  return Array.from(scores)
+    .sort(([, a], [, b]) => b - a)
+    .map(([point]) => point);
+};
+
 export const needsAlternatives = (
   point: AddressPoint | null,
   candidates: Candidate[],
@@ -83,19 +101,19 @@ export const needsAlternatives = (
   );
 };
 
-/** The addresses with the most votes after `point`, then its neighbours. */
+/** Besides `point`: the house under the reticle, those with the most votes, then the neighbours. */
 export const selectAlternatives = (
   scene: Scene,
   targetPoint: LocalPoint,
   point: AddressPoint | null,
   candidates: Candidate[],
-  previous: AddressPoint[],
+  previousTarget: Target | null,
 ): AddressPoint[] => {
-  const getScore = ({id, share}: Candidate) =>
-    previous.some(shown => shown.id === id) ? share * HYSTERESIS_FACTOR : share;
-  const voted = [...candidates]
-    .sort((a, b) => getScore(b) - getScore(a))
-    .flatMap(({hit}) => hit?.point ?? []);
+  const isSameTarget =
+    previousTarget?.point === point &&
+    previousTarget.candidateId === (candidates[0]?.id ?? null);
+  const previous = isSameTarget ? previousTarget.alternatives : [];
+  const voted = rankRivals(candidates, previous);
   const alternatives = selectDistinctPlates(point, [
     ...voted,
     ...findNeighbors(scene, targetPoint, point),

@@ -3,7 +3,7 @@ import type {LocalPoint} from '../geo/localFrame';
 import {findWallSite} from '../scene/addressSites';
 import type {Building} from '../scene/buildings';
 import type {Scene} from '../scene/buildScene';
-import {translatePoint} from '../scene/planar';
+import {getDirectionBetween, translatePoint} from '../scene/planar';
 import type {Span} from './sector';
 
 /** What a ray meets. `point` is null for an unnumbered building. */
@@ -11,10 +11,18 @@ export type WallHit = {
   building: Building;
   point: AddressPoint | null;
   distanceM: number;
+  /** 1 when the ray meets the wall square-on. */
+  incidenceCosine: number;
 };
 
-/** One possible answer, and the share of the votes for it. `hit` is null for "no mapped wall". */
-export type Candidate = {id: string | null; hit: WallHit | null; share: number};
+/** One possible answer. `id` and `hit` are null for "no mapped wall". */
+export type Candidate = {
+  id: string | null;
+  hit: WallHit | null;
+  /** Of all votes, from 0 to 1. */
+  share: number;
+  isUnderReticle: boolean;
+};
 
 /** Equal for hits that give the same answer. */
 export const getCandidateId = (hit: WallHit | null): string | null =>
@@ -25,12 +33,20 @@ export const createWallHit = (
   scene: Scene,
   origin: LocalPoint,
   direction: LocalPoint,
-  {building, entryM}: Span,
+  {building, wall, entryM}: Span,
 ): WallHit => {
   const site = findWallSite(
     scene,
     building,
     translatePoint(origin, direction, entryM),
   );
-  return {building, point: site?.point ?? null, distanceM: entryM};
+  const along = getDirectionBetween(wall.start, wall.end);
+  return {
+    building,
+    point: site?.point ?? null,
+    distanceM: entryM,
+    incidenceCosine: Math.abs(
+      along.east * direction.north - along.north * direction.east,
+    ),
+  };
 };

@@ -4,7 +4,7 @@ import type {Aim} from './aim';
 import {getGaussianWeight, PITCH_SIGMA_DEG} from './sensorError';
 
 /** Every ray has this weight, because people also aim at roofs, trees and empty lots. */
-export const BASE_WEIGHT = 0.04;
+export const BASE_WEIGHT = 0.025;
 
 /** About the weight of a ray that meets a door across a street. */
 export const DOOR_WEIGHT = 0.7;

@@ -1,10 +1,8 @@
 import type {Range} from '../../models/target';
 import {clamp} from '../clamp';
 import {degreesToRadians} from '../geo/angles';
+import {MAX_RANGE_M, MIN_RANGE_M} from '../rangeLimits';
 import type {Aim} from './aim';
-
-const MIN_RANGE_M = 1;
-export const MAX_RANGE_M = 100;
 
 /** About the far side of a street. */
 export const INITIAL_STEADY_DISTANCE_M = 15;

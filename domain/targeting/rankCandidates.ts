@@ -5,16 +5,21 @@ import type {Scene} from '../scene/buildScene';
 import {getDirection, translatePoint} from '../scene/planar';
 import {getPolygonDistanceM} from '../scene/polygon';
 import type {Aim} from './aim';
-import {getCandidateId, type Candidate} from './candidate';
+import type {Candidate} from './candidate';
 import {findPointMatches, MAX_MATCH_DISTANCE_M} from './nearestMatch';
 import {BASE_WEIGHT, DOOR_WEIGHT} from './plausibility';
 import {getRange, INITIAL_STEADY_DISTANCE_M} from './range';
-import {findReticleHit, type ReticleHit} from './reticleHit';
-import {estimateSensorError} from './sensorError';
-import {castVotes, countVotes} from './votes';
+import {findReticleHit} from './reticleHit';
+import {getPositionSigmaM} from './sensorError';
+import {
+  castVotes,
+  countVotes,
+  getMeanIncidenceCosine,
+  type Vote,
+} from './votes';
 
-/** A rival needs this many times the previous target's share to replace it. */
-const HYSTERESIS_FACTOR = 1.3;
+/** A rival needs this much more share than the previous target to replace it. */
+const REPLACEMENT_MARGIN = 0.1;
 
 /** Many unnumbered outlines are garages and sheds, which people seldom aim at. */
 const UNNUMBERED_FACTOR = 0.6;
@@ -22,7 +27,10 @@ const UNNUMBERED_FACTOR = 0.6;
 /** At this position error, the house under the reticle counts double when seen square-on. */
 const RETICLE_SIGMA_M = 1.25;
 
-/** cos 75°: a ray that only grazes a wall says no more than one at this angle. */
+/** The angle that a house of a terrace fills shrinks with the square of the cosine; 3 outweighs that. */
+const OBLIQUENESS_EXPONENT = 3;
+
+/** cos 75°, which bounds the factor for rays that only graze a wall. */
 const MIN_INCIDENCE_COSINE = 0.26;
 
 /**
@@ -30,13 +38,13 @@ const MIN_INCIDENCE_COSINE = 0.26;
  * more oblique the aim. Along a terrace, nearer houses fill wider angles, so the
  * votes alone would name the house before the one aimed at.
  */
-const getReticleFactor = (
-  {incidenceCosine}: ReticleHit,
-  accuracyM: number,
-): number => {
-  const {positionSigmaM} = estimateSensorError(accuracyM);
-  const cosine = Math.max(MIN_INCIDENCE_COSINE, incidenceCosine);
-  return 1 + (RETICLE_SIGMA_M / (positionSigmaM * cosine)) ** 2;
+const getReticleFactor = (votes: Vote[], accuracyM: number): number => {
+  const cosine = Math.max(MIN_INCIDENCE_COSINE, getMeanIncidenceCosine(votes));
+  return (
+    1 +
+    (RETICLE_SIGMA_M / getPositionSigmaM(accuracyM)) ** 2 /
+      cosine ** OBLIQUENESS_EXPONENT
+  );
 };
 
 /** True when the address ahead has no outline, so that a ray at its house meets no mapped wall. */
@@ -63,7 +71,7 @@ export const rankCandidates = (
     scene,
     origin,
     aim.headingDeg,
-    previousTarget?.candidateId ?? null,
+    previousTarget,
   );
   const {distanceM, method} = getRange(
     aim,
@@ -78,25 +86,20 @@ export const rankCandidates = (
   const noWallWeight = isUnmappedHouseAhead(scene, pointAhead)
     ? DOOR_WEIGHT
     : BASE_WEIGHT;
+  const votes = castVotes(scene, origin, aim, noWallWeight);
+  const reticleFactor = getReticleFactor(votes, aim.accuracyM);
 
   const isInMeasuredRange = ({hit}: Candidate) =>
     !hit ||
     method !== 'measured' ||
     getPolygonDistanceM(hit.building.walls, pointAhead) <= MAX_MATCH_DISTANCE_M;
-  const getScore = ({id, hit, share}: Candidate) =>
+  const getScore = ({id, hit, share, isUnderReticle}: Candidate) =>
     share *
-    (reticleHit && hit === reticleHit
-      ? getReticleFactor(reticleHit, aim.accuracyM)
-      : 1) *
-    (hit && !hit.point ? UNNUMBERED_FACTOR : 1) *
-    (id === previousTarget?.candidateId ? HYSTERESIS_FACTOR : 1);
+      (isUnderReticle ? reticleFactor : 1) *
+      (hit && !hit.point ? UNNUMBERED_FACTOR : 1) +
+    (id === previousTarget?.candidateId ? REPLACEMENT_MARGIN : 0);
 
-  return countVotes(castVotes(scene, origin, aim, noWallWeight))
-    .map(candidate =>
-      candidate.id === getCandidateId(reticleHit)
-        ? {...candidate, hit: reticleHit}
-        : candidate,
-    )
+  return countVotes(votes, reticleHit)
     .filter(isInMeasuredRange)
     .sort((a, b) => getScore(b) - getScore(a));
 };

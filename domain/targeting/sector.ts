@@ -1,10 +1,10 @@
 import {degreesToRadians} from '../geo/angles';
 import type {LocalPoint} from '../geo/localFrame';
+import {MAX_RANGE_M} from '../rangeLimits';
 import {findBuildings, type Building} from '../scene/buildings';
 import type {Scene} from '../scene/buildScene';
 import {getDirection, getSectorBox, type Segment} from '../scene/planar';
 import {findCrossings} from '../scene/polygon';
-import {MAX_RANGE_M} from './range';
 
 /**
  * The buildings that a bundle of similar lines can meet, queried once for all

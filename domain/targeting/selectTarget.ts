@@ -53,7 +53,7 @@ const findAnswer = (
         targetPoint,
         match.point,
         candidates,
-        previousTarget?.alternatives ?? [],
+        previousTarget,
       )
     : NO_ANSWER.alternatives;
   return {...match, alternatives};

@@ -9,10 +9,8 @@ const MIN_POSITION_SIGMA_M = 0.7;
 /** With a wider spread the largest building around would win, whatever the aim. */
 const MAX_POSITION_SIGMA_M = 8;
 
-/** The steel and concrete that degrade GPS also disturb the compass: 7° at ±5 m, 10° at ±10 m. */
-const BASE_HEADING_SIGMA_DEG = 4;
-const HEADING_SIGMA_DEG_PER_M = 0.6;
-const MAX_HEADING_SIGMA_DEG = 10;
+/** A phone compass in a street, among cars and railings. */
+export const HEADING_SIGMA_DEG = 7;
 
 /** The gravity sensor's error, with a gentle slope of the ground. */
 export const PITCH_SIGMA_DEG = 1.2;
@@ -29,19 +27,12 @@ export const MAX_FORWARD_DEVIATION = 2.6;
 
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 
-export type SensorError = {positionSigmaM: number; headingSigmaDeg: number};
-
-export const estimateSensorError = (accuracyM: number): SensorError => ({
-  positionSigmaM: clamp(
+export const getPositionSigmaM = (accuracyM: number): number =>
+  clamp(
     accuracyM / ACCURACY_PER_SIGMA,
     MIN_POSITION_SIGMA_M,
     MAX_POSITION_SIGMA_M,
-  ),
-  headingSigmaDeg: Math.min(
-    BASE_HEADING_SIGMA_DEG + HEADING_SIGMA_DEG_PER_M * accuracyM,
-    MAX_HEADING_SIGMA_DEG,
-  ),
-});
+  );
 
 /** The normal density at `deviation` standard deviations, relative to its peak. */
 export const getGaussianWeight = (deviation: number): number =>

@@ -1,5 +1,6 @@
 import type {LocalPoint} from '../geo/localFrame';
 import type {Scene} from '../scene/buildScene';
+import {getOrCompute} from '../scene/getOrCompute';
 import {getDirection, translatePoint} from '../scene/planar';
 import {createStreetDistanceLookup} from '../scene/streets';
 import type {Aim} from './aim';
@@ -15,13 +16,14 @@ import {getGroundDistanceM} from './range';
 import {createSector, findSpans} from './sector';
 import {
   ERROR_SAMPLES,
-  estimateSensorError,
+  getPositionSigmaM,
+  HEADING_SIGMA_DEG,
   MAX_DEVIATION,
   MAX_FORWARD_DEVIATION,
   PITCH_SIGMA_DEG,
 } from './sensorError';
 
-type Vote = {hit: WallHit | null; weight: number};
+export type Vote = {hit: WallHit | null; weight: number};
 
 /** A ray that meets the ground well before a wall does not meet that wall. */
 const getReachM = ({eyeHeightM, pitchDeg}: Aim): number =>
@@ -35,14 +37,14 @@ export const castVotes = (
   aim: Aim,
   noWallWeight: number,
 ): Vote[] => {
-  const {positionSigmaM, headingSigmaDeg} = estimateSensorError(aim.accuracyM);
+  const positionSigmaM = getPositionSigmaM(aim.accuracyM);
   const maxShiftM = MAX_DEVIATION * positionSigmaM;
   const maxOffsetM = MAX_FORWARD_DEVIATION * positionSigmaM;
   const sector = createSector(
     scene,
     origin,
     aim.headingDeg,
-    MAX_DEVIATION * headingSigmaDeg,
+    MAX_DEVIATION * HEADING_SIGMA_DEG,
     maxShiftM,
   );
   const getStreetDistanceM = createStreetDistanceLookup(
@@ -59,7 +61,7 @@ export const castVotes = (
     forwardSamples,
   } of ERROR_SAMPLES) {
     const direction = getDirection(
-      aim.headingDeg + headingDeviation * headingSigmaDeg,
+      aim.headingDeg + headingDeviation * HEADING_SIGMA_DEG,
     );
     const right = {east: direction.north, north: -direction.east};
     const lineOrigin = translatePoint(
@@ -91,15 +93,38 @@ export const castVotes = (
   return votes;
 };
 
-/** Each candidate keeps the hit of its first vote, whose line is nearest to the reading. */
-export const countVotes = (votes: Vote[]): Candidate[] => {
+/** Each candidate keeps the hit that is nearest to the reading: `reticleHit`, else its first vote's. */
+export const countVotes = (
+  votes: Vote[],
+  reticleHit: WallHit | null,
+): Candidate[] => {
   const totalWeight = votes.reduce((sum, {weight}) => sum + weight, 0);
   const candidatesById = new Map<string | null, Candidate>();
-  for (const {hit, weight} of votes.filter(vote => vote.weight > 0)) {
+  for (const {hit, weight} of votes) {
     const id = getCandidateId(hit);
-    const candidate = candidatesById.get(id) ?? {id, hit, share: 0};
+    const candidate = getOrCompute(candidatesById, id, () => {
+      const isUnderReticle = hit !== null && id === getCandidateId(reticleHit);
+      return {
+        id,
+        hit: isUnderReticle ? reticleHit : hit,
+        share: 0,
+        isUnderReticle,
+      };
+    });
     candidate.share += weight / totalWeight;
-    candidatesById.set(id, candidate);
   }
   return Array.from(candidatesById.values());
+};
+
+/** How square-on the aim is to the walls ahead; 1 when no ray meets one. */
+export const getMeanIncidenceCosine = (votes: Vote[]): number => {
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (const {hit, weight} of votes) {
+    if (hit) {
+      weightedSum += weight * hit.incidenceCosine;
+      totalWeight += weight;
+    }
+  }
+  return totalWeight > 0 ? weightedSum / totalWeight : 1;
 };
