@@ -1,5 +1,5 @@
-import {useEffect, useRef, type ReactNode} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {useEffect, useRef, type ReactNode, type RefObject} from 'react';
+import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {Modalize} from 'react-native-modalize';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ type SheetProps = {
   /** Otherwise the sheet is as tall as its content. */
   isFullHeight?: boolean;
   hasClearBackdrop?: boolean;
+  /** The children scroll to the top whenever this changes. */
+  scrollResetKey?: string;
   /**
    * While set, dragging and the backdrop do not close the sheet, and the close
    * and back buttons call this instead. For unsaved text.
@@ -34,6 +36,7 @@ const Sheet = ({
   header,
   isFullHeight,
   hasClearBackdrop,
+  scrollResetKey,
   onCloseAttempt,
   children,
 }: SheetProps) => {
@@ -46,6 +49,11 @@ const Sheet = ({
     timing: {duration: useReducedMotion() ? 0 : TRANSITION_MS},
   };
   const modalize = useRef<Modalize>(null);
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({y: 0, animated: false});
+  }, [scrollResetKey]);
 
   useEffect(() => {
     if (isOpen) {
@@ -74,6 +82,7 @@ const Sheet = ({
       <InsideSheetContext value>
         <Modalize
           ref={modalize}
+          contentRef={scrollView as RefObject<ScrollView>}
           adjustToContentHeight={!isFullHeight}
           avoidKeyboardLikeIOS={false}
           closeOnOverlayTap={!onCloseAttempt}

@@ -59,7 +59,7 @@ const PhotoComposer = ({photo, viewport}: PhotoComposerProps) => {
           <PlateMarker key={point.id} {...label} text={getPlateText(point)} />
         ))}
       </MarkerLayer>
-      <View style={styles.caption}>
+      <View testID="photo-caption" style={styles.caption}>
         {photo.address && (
           <AppText variant="heading" maxFontSizeMultiplier={1}>
             {photo.address.fullAddress}

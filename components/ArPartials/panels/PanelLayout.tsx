@@ -70,7 +70,6 @@ const PanelLayout = ({
         </View>
       </View>
       <View style={hasLowerHalf ? styles.half : styles.removed}>
-        {' '}
         <View style={[styles.half, !isMiniMapAtTop && besideMiniMap]}>
           {targetCard}
         </View>
