@@ -1,3 +1,5 @@
+import {registerHostComponent, registerHybridObject} from './nitroModules';
+
 export const WIDE_CAMERA = {id: 'wide', type: 'wide-angle', hasTorch: true};
 export const LIDAR_CAMERA = {id: 'lidar', type: 'lidar-depth', hasTorch: true};
 
@@ -53,39 +55,40 @@ const createSession = () => {
   return session;
 };
 
-const mockHybridObjects = {
-  CameraFactory: {
-    createDeviceFactory: async () => ({
-      cameraDevices: nativeCamera.devices,
-      getDefaultCamera: () => nativeCamera.devices[0],
-      addOnCameraDevicesChangedListener: jest.fn(),
-    }),
-    createCameraSession: async () => createSession(),
-    createPreviewOutput: () => ({kind: 'preview'}),
-    createFrameOutput: () => ({
-      kind: 'frame',
-      setOnFrameDroppedCallback: jest.fn(),
-    }),
-    createDepthFrameOutput: () => ({
-      kind: 'depth',
-      setOnDepthFrameDroppedCallback: jest.fn(),
-    }),
-    createOrientationManager: () => ({
-      currentOrientation: 'up',
-      startOrientationUpdates: jest.fn(),
-      stopOrientationUpdates: jest.fn(),
-    }),
-  },
-  FrameConverter: {convertFrameToImage: () => createImage('/cache/frame.jpg')},
-};
+registerHybridObject('CameraFactory', {
+  createDeviceFactory: async () => ({
+    cameraDevices: nativeCamera.devices,
+    getDefaultCamera: () => nativeCamera.devices[0],
+    addOnCameraDevicesChangedListener: jest.fn(),
+  }),
+  createCameraSession: async () => createSession(),
+  createPreviewOutput: () => ({kind: 'preview'}),
+  createFrameOutput: () => ({
+    kind: 'frame',
+    setOnFrameDroppedCallback: jest.fn(),
+  }),
+  createDepthFrameOutput: () => ({
+    kind: 'depth',
+    setOnDepthFrameDroppedCallback: jest.fn(),
+  }),
+  createOrientationManager: () => ({
+    currentOrientation: 'up',
+    startOrientationUpdates: jest.fn(),
+    stopOrientationUpdates: jest.fn(),
+  }),
+});
 
-const mockPreviewView = props => {
+registerHybridObject('FrameConverter', {
+  convertFrameToImage: () => createImage('/cache/frame.jpg'),
+});
+
+registerHostComponent('PreviewView', props => {
   nativeCamera.previewProps = props;
   props.hybridRef({
     takeSnapshot: async () => createImage('/cache/snapshot.jpg'),
   });
   return null;
-};
+});
 
 const mockThreadRuntime = {
   setOnFrameCallback: (_output, onFrame) => {
@@ -95,12 +98,6 @@ const mockThreadRuntime = {
     nativeCamera.onDepth = onDepth;
   },
 };
-
-jest.mock('react-native-nitro-modules', () => ({
-  NitroModules: {createHybridObject: name => mockHybridObjects[name]},
-  getHostComponent: () => mockPreviewView,
-  callback: listener => listener,
-}));
 
 jest.mock('react-native-vision-camera-worklets', () => ({
   provider: {

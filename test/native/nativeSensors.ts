@@ -16,10 +16,18 @@ jest.mock('react-native-reanimated', () => ({
   useAnimatedSensor: jest.fn(type => ({sensor: mockSensors[type]})),
 }));
 
-/** The quaternion that each platform emits for a level camera, as x, y, z, w. */
+/** The quaternion that each platform emits, as x, y, z, w. `northDown` has pitch -7°; the others are level. */
 export const ROTATIONS = {
-  ios: {north: [0.5, -0.5, -0.5, 0.5], east: [0, -0.70711, -0.70711, 0]},
-  android: {north: [0.70711, 0, 0, 0.70711], east: [0.5, -0.5, 0.5, 0.5]},
+  ios: {
+    north: [0.5, -0.5, -0.5, 0.5],
+    east: [0, -0.70711, -0.70711, 0],
+    northDown: [0.46854, -0.46854, -0.52959, 0.52959],
+  },
+  android: {
+    north: [0.70711, 0, 0, 0.70711],
+    east: [0.5, -0.5, 0.5, 0.5],
+    northDown: [0.66262, 0, 0, 0.74896],
+  },
 };
 
 export const emitRotation = ([qx, qy, qz, qw]: number[]) =>
