@@ -1,17 +1,14 @@
 import {useEffect, useState} from 'react';
 import type {Tile} from '../models/tile';
 import {areArraysEqual} from '../utils/arrays';
+import {useStableArray} from '../utils/useStableArray';
 import {useServices} from './ServicesContext';
 
 /** Those of `tileKeys` that are in memory or in storage. Never uses the network. */
 export const useCachedTiles = (tileKeys: string[]): Tile[] => {
   const {tileRepository} = useServices();
   const [tiles, setTiles] = useState(() => tileRepository.getTiles(tileKeys));
-  // Callers pass a new array on each render.
-  const [stableKeys, setStableKeys] = useState(tileKeys);
-  if (!areArraysEqual(tileKeys, stableKeys)) {
-    setStableKeys(tileKeys);
-  }
+  const stableKeys = useStableArray(tileKeys);
 
   useEffect(() => {
     const updateTiles = () => {

@@ -15,7 +15,7 @@ const ZOOM = 17;
 
 type AreaThumbnailProps = {area: OfflineArea};
 
-/** A piece of the street that the area is named after, drawn from its stored tiles. */
+/** A piece of the area's densest tile. */
 const AreaThumbnail = ({area}: AreaThumbnailProps) => {
   const {colors, isDark} = useTheme();
   const tiles = useCachedTiles(
@@ -24,8 +24,7 @@ const AreaThumbnail = ({area}: AreaThumbnailProps) => {
 
   const map = useMemo(() => {
     const points = tiles.flatMap(tile => tile.points);
-    const center =
-      points.find(({street}) => street === area.name) ?? points.at(0);
+    const center = points.at(Math.floor(points.length / 2));
     return (
       center && (
         <Svg {...SIZE}>
@@ -38,7 +37,7 @@ const AreaThumbnail = ({area}: AreaThumbnailProps) => {
         </Svg>
       )
     );
-  }, [tiles, area.name, isDark]);
+  }, [tiles, isDark]);
 
   return (
     <View

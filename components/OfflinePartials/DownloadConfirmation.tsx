@@ -8,7 +8,6 @@ import type {AreaPlan} from '../../domain/offline/areaPlan';
 import {downloadArea} from '../../redux/actions/offlineActions';
 import {useStoreDispatch} from '../../redux/hooks/storeHooks';
 import {closeSheet} from '../../redux/slices/sheetSlice';
-import {useDistanceFormatter} from '../../utils/useDistanceFormatter';
 import DetailRow from '../AddressDetailPartials/DetailRow';
 import Button from '../Reusable/Button';
 import Divider from '../Reusable/Divider';
@@ -21,7 +20,12 @@ const DownloadConfirmation = ({plan}: DownloadConfirmationProps) => {
   const {t, i18n} = useTranslation();
   const dispatch = useStoreDispatch();
   const formatBytes = useByteFormatter();
-  const formatDistance = useDistanceFormatter();
+  const formatArea = (areaKm2: number) =>
+    t('offline.squareKilometers', {
+      value: areaKm2.toLocaleString(i18n.language, {
+        maximumSignificantDigits: 2,
+      }),
+    });
 
   if (plan.status === 'tooLarge') {
     return (
@@ -31,7 +35,7 @@ const DownloadConfirmation = ({plan}: DownloadConfirmationProps) => {
           tone="warning"
           title={t('offline.download.tooLargeTitle')}
           message={t('offline.download.tooLargeMessage', {
-            width: formatDistance(plan.maxWidthM),
+            maxArea: formatArea(plan.maxAreaKm2),
           })}
         />
         <Button
@@ -53,11 +57,7 @@ const DownloadConfirmation = ({plan}: DownloadConfirmationProps) => {
       <View>
         <DetailRow
           label={t('offline.download.area')}
-          value={t('offline.squareKilometers', {
-            value: plan.areaKm2.toLocaleString(i18n.language, {
-              maximumSignificantDigits: 2,
-            }),
-          })}
+          value={formatArea(plan.areaKm2)}
         />
         <Divider />
         <DetailRow

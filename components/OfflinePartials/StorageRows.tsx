@@ -58,9 +58,13 @@ const StorageRows = () => {
         <ConfirmDialog
           title={t('offline.clearCache.title')}
           message={t('offline.clearCache.message')}
-          confirmLabel={t('offline.clearCache.confirm', {
-            size: formatBytes(byteCount),
-          })}
+          confirmLabel={
+            isLoaded
+              ? t('offline.clearCache.confirm', {
+                  size: formatBytes(byteCount),
+                })
+              : t('offline.clearCache.label')
+          }
           cancelLabel={t('common.cancel')}
           onConfirm={() => {
             dispatch(clearCache());

@@ -19,6 +19,7 @@ export const useAreaSummary = (area: OfflineArea) => {
   return {
     name: area.name || t('offline.unnamedArea'),
     contents: `${addressCount} · ${formatBytes(byteCount)}`,
+    hasAddresses: pointCount > 0,
     availability,
   };
 };

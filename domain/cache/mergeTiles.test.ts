@@ -10,16 +10,19 @@ const OSM_TILE = buildTile({
 });
 
 test.each([
-  ['drops a point with the same id', {id: 'node/1', houseNumber: '19'}, 1],
-  ['drops the same number 5 m away', {id: 'a', ...offsetFromOrigin(5, 0)}, 1],
-  ['keeps the same number 50 m away', {id: 'a', ...offsetFromOrigin(50, 0)}, 2],
-  ['keeps another number', {id: 'a', houseNumber: '19'}, 2],
-  ['keeps a survey point with the same number', {id: 'a', source: 'survey'}, 2],
-])('%s', (_name, overrides, expected) => {
-  const partialTile = buildTile({
-    sources: [],
-    points: [buildAddressPoint(overrides)],
-  });
+  ['osm', 'another number', {houseNumber: '19'}, false],
+  ['survey', 'the same number', {}, true],
+  ['sharedCache', 'another number', {houseNumber: '19'}, true],
+  ['sharedCache', 'the same id', {id: 'node/1', houseNumber: '19'}, false],
+  ['sharedCache', 'the same number 5 m away', offsetFromOrigin(5, 0), false],
+  ['sharedCache', 'the same number 50 m away', offsetFromOrigin(50, 0), true],
+])('a point from %s with %s', (source, _name, overrides, isKept) => {
+  const point = buildAddressPoint({id: 'other', source, ...overrides});
 
-  expect(mergeTiles(OSM_TILE, partialTile).points).toHaveLength(expected);
+  const {points} = mergeTiles(
+    OSM_TILE,
+    buildTile({sources: [], points: [point]}),
+  );
+
+  expect(points.includes(point)).toBe(isKept);
 });

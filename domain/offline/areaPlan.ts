@@ -16,7 +16,7 @@ export type AreaPlan =
       areaKm2: number;
       estimatedByteCount: number;
     }
-  | {status: 'tooLarge'; maxWidthM: number};
+  | {status: 'tooLarge'; maxAreaKm2: number};
 
 /** By arithmetic, because a view of the world has billions of tiles. */
 const countTiles = ({west, south, east, north}: Bounds): number => {
@@ -42,17 +42,18 @@ export const planArea = (bounds: Bounds, hasSharedCache: boolean): AreaPlan => {
     {lat, lng: 0},
     {lat, lng: TILE_WIDTH_DEG},
   );
+  const tileAreaKm2 = (tileWidthM / 1000) ** 2;
   if (countTiles(bounds) > maxTileCount) {
     return {
       status: 'tooLarge',
-      maxWidthM: Math.sqrt(maxTileCount) * tileWidthM,
+      maxAreaKm2: maxTileCount * tileAreaKm2,
     };
   }
   const tileKeys = getTileKeysInBounds(bounds);
   return {
     status: 'ok',
     tileKeys,
-    areaKm2: tileKeys.length * (tileWidthM / 1000) ** 2,
+    areaKm2: tileKeys.length * tileAreaKm2,
     estimatedByteCount: tileKeys.length * TYPICAL_TILE_BYTES,
   };
 };

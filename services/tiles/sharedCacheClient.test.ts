@@ -155,3 +155,35 @@ describe('a tile with survey data alone', () => {
     },
   );
 });
+
+describe('a tile that an OpenStreetMap extract covers in part', () => {
+  beforeEach(() =>
+    sources.sharedCache.setHandler(
+      replyWith(200, {
+        ...SURVEY_TILE,
+        points: [...OSM_TILE.points, ...SURVEY_TILE.points],
+        outlines: [{id: 'way/1', rings: [[0, 0, 1, 0, 1, 1]]}],
+      }),
+    ),
+  );
+
+  test('has that part replaced by the data from Overpass', async () => {
+    await sources.downloadTile();
+
+    expect((await sources.readStoredTile()).tile).toMatchObject({
+      points: [{houseNumber: '12'}, {houseNumber: '5-3'}],
+      outlines: [],
+    });
+  });
+
+  test('keeps that part when Overpass fails', async () => {
+    sources.overpass.setHandler(replyWith(504));
+
+    await sources.downloadTile().catch(() => {});
+
+    expect((await sources.readStoredTile()).tile).toMatchObject({
+      points: [{houseNumber: '17'}, {houseNumber: '5-3'}],
+      outlines: [{id: 'way/1'}],
+    });
+  });
+});

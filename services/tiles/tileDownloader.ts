@@ -1,9 +1,5 @@
 import {createLifetime, isStale} from '../../domain/cache/lifetime';
-import {
-  hasOsmData,
-  mergeTiles,
-  removeOsmData,
-} from '../../domain/cache/mergeTiles';
+import {hasOsmData, mergeTiles} from '../../domain/cache/mergeTiles';
 import type {Tile} from '../../models/tile';
 import type {Services} from '../interfaces/services';
 import {DownloadError} from './downloadError';
@@ -56,8 +52,7 @@ export const createTileDownloader = (
     const canReplaceStored =
       !stored ||
       (!hasOsmData(stored.tile) && isStale(stored, clock.getTimeMs()));
-    const partialTile =
-      stored && sharedCacheError ? removeOsmData(stored.tile) : tile;
+    const partialTile = stored && sharedCacheError ? stored.tile : tile;
     return {
       tileToSave: canReplaceStored ? tile : null,
       incompleteTile: {tileKey, partialTile, sharedCacheError},

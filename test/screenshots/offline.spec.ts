@@ -1,5 +1,5 @@
 import {DEMO_POSES} from '../../dev/demoTown/poses';
-import {DAY_MS} from '../e2e/support/appDriver';
+import {DAY_MS} from '../../domain/durations';
 import {
   openAreaDownload,
   openOfflineAreas,
@@ -54,6 +54,21 @@ captureState('area-download-done', async ({app, page}) => {
   await openAreaDownload(page);
   await startAreaDownload(page);
   await page.getByRole('button', {name: 'Done'}).waitFor();
+});
+
+captureState('area-download-no-addresses', async ({app, page}) => {
+  await app.open({simulator: DEMO_POSES.unmapped});
+  await openAreaDownload(page);
+  await startAreaDownload(page);
+  await page.getByText('No house numbers are mapped here').waitFor();
+});
+
+captureState('offline-areas-unreadable', async ({app, page}) => {
+  await app.open();
+  await page.getByRole('tab', {name: 'Settings'}).waitFor();
+  await app.setSimulator({storage: 'readError'});
+  await openOfflineAreas(page);
+  await page.getByText('Couldn’t read your offline areas').waitFor();
 });
 
 captureState('offline-areas-empty', async ({app, page}) => {
