@@ -1,0 +1,77 @@
+import {readdir, stat} from 'node:fs/promises';
+import {join} from 'node:path';
+import {createFileError} from '../errors';
+import {insertRows} from '../importer/batches';
+import type {ImportContext} from '../importer/runImport';
+import {SURVEY_TABLES} from './surveyTables';
+
+/** The key of each table can repeat; the ORDER BY clauses choose one row regardless of file order. */
+const JOIN_QUERY = `
+  CREATE TEMPORARY TABLE unique_towns AS
+  SELECT DISTINCT ON (town_id) * FROM towns
+  ORDER BY town_id, is_abolished, has_house_numbers DESC, names::text;
+
+  ALTER TABLE unique_towns ADD PRIMARY KEY (town_id);
+
+  CREATE TEMPORARY TABLE survey_rows AS
+  SELECT DISTINCT ON (id) id, town_id, block, number, lat, lng, x, y,
+    CASE
+      WHEN addresses.is_abolished OR unique_towns.is_abolished THEN 'abolished'
+      WHEN names IS NULL THEN 'noTown'
+      WHEN lat IS NULL THEN 'noPosition'
+      ELSE 'served'
+    END AS outcome
+  FROM addresses LEFT JOIN positions USING (id) LEFT JOIN unique_towns USING (town_id)
+  ORDER BY id, addresses.is_abolished, lat, lng;
+
+  ANALYZE unique_towns, survey_rows`;
+
+/** Matches `mt_town.csv` and `mt_town_pref13.csv.zip`, but not the table `mt_town_pos`. */
+const findTableFiles = async (
+  directory: string,
+  tableName: string,
+): Promise<string[]> => {
+  const pattern = new RegExp(
+    `^${tableName}(_all|_pref\\d+|_city\\d+)?\\b.*\\.(csv|zip)$`,
+    'i',
+  );
+  const fileNames = (await readdir(directory)).filter(fileName =>
+    pattern.test(fileName),
+  );
+  if (fileNames.length === 0) {
+    throw createFileError(
+      directory,
+      `no file such as ${tableName}.csv or ${tableName}_pref13.csv.zip`,
+    );
+  }
+  return fileNames.map(fileName => join(directory, fileName));
+};
+
+/**
+ * Fills the temporary tables unique_towns and survey_rows, which has each
+ * address once, with its outcome. Returns the newest file's modification time.
+ */
+export const stageSurvey = async (
+  context: ImportContext,
+  directory: string,
+): Promise<Date> => {
+  const tables = [];
+  for (const table of SURVEY_TABLES) {
+    tables.push({...table, paths: await findTableFiles(directory, table.name)});
+  }
+
+  let modifiedAtMs = 0;
+  for (const {stagingTable, stagingColumns, readRows, paths} of tables) {
+    await context.client.query(
+      `CREATE TEMPORARY TABLE ${stagingTable} (${stagingColumns})`,
+    );
+    for (const path of paths) {
+      if ((await insertRows(context, stagingTable, readRows(path))) === 0) {
+        throw createFileError(path, 'the file has no data rows');
+      }
+      modifiedAtMs = Math.max(modifiedAtMs, (await stat(path)).mtimeMs);
+    }
+  }
+  await context.client.query(JOIN_QUERY);
+  return new Date(modifiedAtMs);
+};
