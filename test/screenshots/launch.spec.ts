@@ -11,7 +11,9 @@ captureState('launch-splash', async ({app, page}) => {
   await retryButton.waitFor();
   await app.setSimulator({storage: 'ok'});
   // A read request that never completes.
-  await page.evaluate('IDBObjectStore.prototype.get = () => ({}); null');
+  await page.evaluate(
+    'IDBObjectStore.prototype.get = () => new Promise(() => {}); null',
+  );
   await retryButton.click();
   await page.getByLabel('Opening Doorplate').waitFor();
 });

@@ -3,7 +3,7 @@ import {captureState} from './captureState';
 const STEPS = [
   {name: 'aiming', heading: 'Point at a building.'},
   {name: 'precision', heading: 'It can be off by'},
-  {name: 'trial', heading: 'Everything is free'},
+  {name: 'trial', heading: 'It’s all free'},
   {name: 'permissions', heading: 'Before you start'},
 ];
 
