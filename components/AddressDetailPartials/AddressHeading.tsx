@@ -34,11 +34,6 @@ const AddressHeading = ({address, accessory}: AddressHeadingProps) => {
         {title}
       </AppText>
       {subtitle !== '' && <AppText isMuted>{subtitle}</AppText>}
-      {i18n.language !== 'ja' && address.romanizedAddress !== undefined && (
-        <AppText variant="small" isMuted>
-          {address.romanizedAddress}
-        </AppText>
-      )}
     </View>
   );
 
@@ -54,6 +49,9 @@ const AddressHeading = ({address, accessory}: AddressHeadingProps) => {
         {accessory}
       </View>
       {isStacked && texts}
+      {i18n.language !== 'ja' && address.romanizedAddress !== undefined && (
+        <AppText isMuted>{address.romanizedAddress}</AppText>
+      )}
     </View>
   );
 };

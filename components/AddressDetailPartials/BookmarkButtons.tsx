@@ -31,14 +31,14 @@ const BookmarkButtons = ({
         icon={isBookmarked ? BookmarkedIcon : BookmarkIcon}
         variant={isBookmarked ? 'secondary' : 'primary'}
         onPress={() => bookmarkAddress(address, addressPointId)}
-        style={styles.button}
+        style={styles.bookmarkButton}
       />
       <Button
         label={t('address.note')}
         icon={NoteIcon}
         variant={isBookmarked ? 'primary' : 'secondary'}
         onPress={() => editNote(address, addressPointId)}
-        style={styles.button}
+        style={!isLargeText && styles.noteButton}
       />
     </View>
   );
@@ -47,7 +47,9 @@ const BookmarkButtons = ({
 const styles = StyleSheet.create({
   buttons: {gap: 10},
   row: {flexDirection: 'row', flexWrap: 'wrap'},
-  button: {flexGrow: 1, minWidth: '38%'},
+  // Half of the row, or more for a long label.
+  bookmarkButton: {minWidth: '48.5%'},
+  noteButton: {flexGrow: 1},
 });
 
 export default BookmarkButtons;

@@ -34,12 +34,11 @@ const DetailRow = ({label, value, explanation}: DetailRowProps) => (
 
 const styles = StyleSheet.create({
   container: {
-    minHeight: 44,
-    justifyContent: 'center',
-    gap: 4,
+    gap: 2,
     paddingVertical: 8,
   },
   row: {
+    minHeight: 28,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -15,7 +15,7 @@ const RoundAction = ({icon, label, onPress}: RoundActionProps) => {
 
   return (
     <Touchable
-      accessibilityLabel={label}
+      accessibilityLabel={label.replace('\n', ' ')}
       onPress={onPress}
       style={isLargeText ? styles.row : styles.column}>
       <View style={[styles.circle, {backgroundColor: colors.background}]}>

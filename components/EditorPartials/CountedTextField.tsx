@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   // The maximum keeps the save button above the keyboard on a 568 dp screen.
-  input: {minHeight: 80, maxHeight: 120, textAlignVertical: 'top'},
+  input: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
   counter: {alignSelf: 'flex-end'},
 });
 

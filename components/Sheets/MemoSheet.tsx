@@ -104,6 +104,6 @@ const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
   );
 };
 
-const styles = StyleSheet.create({content: {gap: 16}});
+const styles = StyleSheet.create({content: {gap: 12}});
 
 export default MemoSheet;

@@ -15,10 +15,10 @@ export const deleteItem =
     services.enqueueRecordChange(async () => {
       if (isBookmark(item)) {
         await services.bookmarkStore.removeRecord(item.id);
-        dispatch(bookmarksSlice.actions.removeRecord({record: item}));
+        dispatch(bookmarksSlice.actions.removeRecord(item.id));
       } else {
         await services.memoStore.removeRecord(item.id);
-        dispatch(memosSlice.actions.removeRecord({record: item}));
+        dispatch(memosSlice.actions.removeRecord(item.id));
       }
       const nowMs = services.clock.getTimeMs();
       const {deletions} = getState();

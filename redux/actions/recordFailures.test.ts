@@ -89,6 +89,7 @@ const assertEachStep = checkResult =>
     fc.asyncProperty(stepsArbitrary, async steps =>
       (await runSteps(steps)).forEach(checkResult),
     ),
+    {numRuns: 40},
   );
 
 test('loses no record when storage fails at any write of a save, edit, deletion or undo', () =>

@@ -12,11 +12,13 @@ export type DecodedRow<Value> =
   /** Written by a release with another version of the format. */
   | {status: 'unknownVersion'};
 
-const envelopeSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({version: v.number(), data: v.unknown()}),
-);
+const parseEnvelope = (row: string): {version?: unknown; data?: unknown} => {
+  try {
+    return JSON.parse(row) ?? {};
+  } catch {
+    return {};
+  }
+};
 
 export const encodeRow = <Value>(
   format: RowFormat<Value>,
@@ -28,15 +30,15 @@ export const decodeRow = <Value>(
   format: RowFormat<Value>,
   row: string,
 ): DecodedRow<Value> => {
-  const envelope = v.safeParse(envelopeSchema, row);
-  if (!envelope.success) {
+  const {version, data} = parseEnvelope(row);
+  if (typeof version !== 'number') {
     return {status: 'corrupt'};
   }
-  if (envelope.output.version !== format.version) {
+  if (version !== format.version) {
     return {status: 'unknownVersion'};
   }
-  const data = v.safeParse(format.schema, envelope.output.data);
-  return data.success
-    ? {status: 'ok', value: data.output}
+  const result = v.safeParse(format.schema, data);
+  return result.success
+    ? {status: 'ok', value: result.output}
     : {status: 'corrupt'};
 };

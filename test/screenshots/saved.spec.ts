@@ -1,6 +1,6 @@
+import {DAY_MS} from '../../domain/durations';
 import {offsetFromOrigin} from '../builders';
 import {dragRowLeft, openSavedTab} from '../e2e/savedSteps';
-import {DAY_MS} from '../e2e/support/appDriver';
 import {buildBookmark, buildMemo, buildRecordRows} from '../recordBuilders';
 import {captureState} from './captureState';
 
