@@ -45,14 +45,11 @@ const FindSheet = ({request}: FindSheetProps) => {
       );
     }
     // "No match" is true only once the user's own tile is loaded.
-    const canReportNoMatch = status === 'ok' && outcome?.kind === 'closest';
-    const hasResults =
-      outcome?.kind !== 'closest' && outcome?.results.length !== 0;
-    if (
-      !scene?.points.length ||
-      !outcome ||
-      !(hasResults || canReportNoMatch)
-    ) {
+    const hasAnswer =
+      outcome?.kind === 'closest'
+        ? status === 'ok'
+        : outcome?.results.length !== 0;
+    if (!scene?.points.length || !outcome || !hasAnswer) {
       return <FindStatus status={STATUS_WITHOUT_ADDRESSES[status]} />;
     }
     return (

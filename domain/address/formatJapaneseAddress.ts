@@ -18,19 +18,12 @@ export type JapaneseAddress = {
 export const isRomanized = (name = ''): boolean => /^[A-Za-zŌŪ]/.test(name);
 
 const formatRomanizedAddress = (
-  {
-    postcode,
-    prefecture,
-    city,
-    town,
-    chome,
-    block,
-    buildingName,
-  }: JapaneseAddress,
+  address: JapaneseAddress,
   houseNumber: string,
 ) => {
+  const {postcode, prefecture, city, town, chome, buildingName} = address;
   const district = joinText([town, chome ? `${chome}-Chome` : ''], ' ');
-  const localPart = joinText([houseNumber || block, district], ', ');
+  const localPart = joinText([houseNumber || address.block, district], ', ');
   const region = joinText([prefecture, postcode], ' ');
   return {
     shortAddress: joinText([houseNumber ? '' : buildingName, localPart], ', '),
@@ -38,20 +31,10 @@ const formatRomanizedAddress = (
   };
 };
 
-const formatKanjiAddress = (
-  {
-    postcode,
-    prefecture,
-    city,
-    town,
-    chome,
-    block,
-    buildingName,
-  }: JapaneseAddress,
-  houseNumber: string,
-) => {
+const formatKanjiAddress = (address: JapaneseAddress, houseNumber: string) => {
+  const {postcode, prefecture, city, town, chome, buildingName} = address;
   const chomeText = chome ? `${formatKanjiNumeral(chome)}丁目` : '';
-  const numberText = houseNumber || (block && `${block}番`);
+  const numberText = houseNumber || (address.block && `${address.block}番`);
   const localPart = joinText([town, chomeText, numberText], '');
   const postalAddress = joinText([prefecture, city, localPart], '');
   return {

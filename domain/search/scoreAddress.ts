@@ -52,6 +52,19 @@ const isNumberContinued = (
   );
 };
 
+/** "Juan Rejón 44" is Calle Juan Rejón, but "31 Chelsea Park" is not Chelsea Road. */
+const canOmitType = (
+  tokens: string[],
+  street: IndexedStreet,
+  {tokenScores, nameTokenIndexes}: StreetMatch,
+): boolean =>
+  STREET_TYPES.has(street.words[0]) &&
+  nameTokenIndexes.length > 0 &&
+  !tokens.some(
+    (token, index) =>
+      tokenScores[index] === TOKEN_SCORES.unmatched && STREET_TYPES.has(token),
+  );
+
 /**
  * A pasted address has words that the map lacks, such as a recipient or a
  * country. They are ignored when the number is exact and nothing contradicts the street.
@@ -78,14 +91,10 @@ const canIgnoreUnmatchedTokens = (
       index in tokens && isDigitToken(tokens[index]);
     return !isDigitAt(end) && (end - start > 1 || !isDigitAt(start - 1));
   }
-  const hasOtherType =
-    !match.hasType &&
-    tokens.some(
-      (token, index) =>
-        match.tokenScores[index] === TOKEN_SCORES.unmatched &&
-        STREET_TYPES.has(token),
-    );
-  return !hasOtherType && isBesideStreetName(tokens, span, match);
+  return (
+    (match.hasType || canOmitType(tokens, street, match)) &&
+    isBesideStreetName(tokens, span, match)
+  );
 };
 
 /** How well the query fits an address when `span` is its number. 0 is no match. */

@@ -113,6 +113,8 @@ describe('typed and pasted queries', () => {
   test.each([
     '31 Elm Street',
     '31 Linden Road',
+    '31 Linden Park',
+    'Plaza Juan Rejón 44',
     '31b Linden Street',
     '6a',
     '99 Linden Street, Bristol BS5 6AB',
