@@ -70,6 +70,8 @@ describeWithDatabase('importSurvey', database => {
       'reversed columns',
       text => mapLines(text, line => line.split(',').reverse().join()),
     ],
+    ['semicolons', text => text.replaceAll(',', ';')],
+    ['tabs', text => text.replaceAll(',', '\t')],
     ['an upper-case header', text => text.toUpperCase()],
     ['no leading zeros', text => text.replace(/,0+/g, ',')],
   ])('reads a table with %s', async (_description, rewriteText) => {
@@ -167,7 +169,7 @@ describeWithDatabase('importSurvey', database => {
       text => text.replace('35.', '3.'),
     ],
     [
-      'expected a comma-separated header with rep_lat',
+      'expected a header with rep_lat',
       text => text.replace('rep_lat', 'latitude'),
     ],
     [

@@ -7,13 +7,15 @@ const findColumnIndexes = (
   header: string[],
   columns: readonly string[],
 ): number[] => {
-  const names = header.map(name => name.trim().toLowerCase());
+  const names = header.map(name =>
+    name.trim().toLowerCase().replace(/[ -]/g, '_'),
+  );
   const missingColumns = columns.filter(column => !names.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
-      `expected a comma-separated header with ${missingColumns.join(
-        ', ',
-      )}, received "${header.join().slice(0, 60)}"`,
+      `expected a header with ${missingColumns.join(', ')}, received "${header
+        .join()
+        .slice(0, 60)}"`,
     );
   }
   return columns.map(column => names.indexOf(column));

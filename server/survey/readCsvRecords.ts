@@ -40,6 +40,8 @@ export const readCsvRecords = (path: string): AsyncIterable<string[]> =>
     /\.zip$/i.test(path) ? readZippedCsv(path) : createReadStream(path),
     decodeUtf8,
     parse({
+      // The registry writes punctuation in full width, so none of these occurs in a value.
+      delimiter: [',', ';', '\t'],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
