@@ -42,7 +42,7 @@ const AppText = ({
 };
 
 const styles = StyleSheet.create({
-  text: {fontFamily: FONT_FAMILY, flexShrink: 1},
+  text: {fontFamily: FONT_FAMILY, flexShrink: 1, minWidth: 0},
   centered: {textAlign: 'center'},
   numeric: {fontVariant: ['tabular-nums']},
 });

@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',

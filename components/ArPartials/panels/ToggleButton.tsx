@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {cameraColors} from '../../../assets/colors/colors';
-import {MIN_TOUCH_SIZE, radii} from '../../../assets/tokens';
+import {MIN_TOUCH_SIZE} from '../../../assets/tokens';
 import AppText from '../../Reusable/AppText';
 import Icon, {type IconSource} from '../../Reusable/Icon';
 import Touchable from '../../Reusable/Touchable';
@@ -37,7 +37,12 @@ const ToggleButton = ({
       onPress={onPress}
       style={[
         styles.button,
-        {minWidth: size, minHeight: size, backgroundColor},
+        {
+          minWidth: size,
+          minHeight: size,
+          borderRadius: size / 2,
+          backgroundColor,
+        },
       ]}>
       {icon ? (
         <Icon source={icon} color={color} />
@@ -54,7 +59,6 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
   },
   label: {paddingHorizontal: 16},
 });
