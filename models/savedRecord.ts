@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+import {timestampSchema} from './timestamp';
 
 /** The fields that a Bookmark and a Memo have in common. */
 export const savedRecordSchema = v.object({

@@ -12,7 +12,7 @@ import {selectIsFreeMode} from '../../redux/slices/entitlementSlice';
 import AppText from '../Reusable/AppText';
 import Button from '../Reusable/Button';
 import {useDeleteItem} from '../SavedPartials/useDeleteItem';
-import {useSavedDateText} from '../SavedPartials/useSavedDateText';
+import {useSavedDateFormatter} from '../SavedPartials/useSavedDateFormatter';
 import CountedTextField from './CountedTextField';
 import DiscardDialog from './DiscardDialog';
 import EditorLayout from './EditorLayout';
@@ -40,7 +40,7 @@ const ItemEditor = ({item, autoFocus, summary, children}: ItemEditorProps) => {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const deleteItem = useDeleteItem();
-  const savedDateText = useSavedDateText(item.createdAt);
+  const formatSavedDate = useSavedDateFormatter();
   const kind = isBookmark(item) ? 'bookmark' : 'memo';
   const {schema, maxLength} = TEXT_RULES[kind];
   const [text, setText] = useState(getItemText(item));
@@ -68,7 +68,7 @@ const ItemEditor = ({item, autoFocus, summary, children}: ItemEditorProps) => {
   return (
     <EditorLayout
       title={t(`saved.${kind}.title`)}
-      subtitle={savedDateText}
+      subtitle={formatSavedDate(item.createdAt)}
       summary={summary}
       details={children}
       footer={

@@ -6,14 +6,14 @@ import {isBookmark, type SavedItem} from '../../models/savedItem';
 import AppText from '../Reusable/AppText';
 import DistanceText from './DistanceText';
 import ItemBadge from './ItemBadge';
-import {useSavedDateText} from './useSavedDateText';
+import {useSavedDateFormatter} from './useSavedDateFormatter';
 
 type SavedRowContentProps = {item: SavedItem};
 
 const SavedRowContent = ({item}: SavedRowContentProps) => {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
-  const savedDateText = useSavedDateText(item.createdAt);
+  const formatSavedDate = useSavedDateFormatter();
   const title = isBookmark(item) ? getAddressTitle(item) : item.text;
   const detail = isBookmark(item)
     ? item.note
@@ -27,7 +27,7 @@ const SavedRowContent = ({item}: SavedRowContentProps) => {
           {title}
         </AppText>
         <AppText variant="small" isMuted numberOfLines={isLargeText ? 3 : 1}>
-          {detail || savedDateText}
+          {detail || formatSavedDate(item.createdAt)}
         </AppText>
       </View>
       <DistanceText to={item} />

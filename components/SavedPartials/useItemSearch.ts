@@ -2,7 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {getSearchText, searchItems} from '../../domain/records/searchItems';
 import type {SavedItem} from '../../models/savedItem';
 
-/** Normalising this many records takes well under a frame. */
+/** Records normalised in one timer callback, so that input is handled in between. */
 const INDEX_BATCH_SIZE = 100;
 
 /** Fills the search text cache in the background, so that the first keystroke is as fast as the rest. */

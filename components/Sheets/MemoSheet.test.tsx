@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {getBearingDeg, getDistanceM} from '../../domain/geo/geodesy';
 import {selectAllMemos} from '../../redux/slices/memosSlice';
 import {ORIGIN} from '../../test/builders';
@@ -56,6 +56,18 @@ test.each([
   await pressButton('Save memo');
 
   expect(selectAllMemos(store.getState())).toHaveLength(memoCount);
+});
+
+test('creates one memo for a double tap', async () => {
+  const {store} = await renderWithText('Gate code 12');
+  const button = screen.getByRole('button', {name: 'Save memo'});
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(selectAllMemos(store.getState())).toHaveLength(1);
 });
 
 test('keeps the text and shows the failure when the write fails', async () => {

@@ -1,9 +1,7 @@
 import type {SavedRecord} from '../../models/savedRecord';
 import type {KeyValueStorage} from '../interfaces/keyValueStorage';
+import {readRows} from './readRows';
 import {decodeRow, encodeRow, type RowFormat} from './versionedRow';
-
-/** Before Android 12, SQLite binds at most 999 variables in one statement. */
-const READ_BATCH_SIZE = 500;
 
 export type RecordFormat<Item> = RowFormat<Item> & {keyPrefix: string};
 
@@ -28,17 +26,14 @@ export const createRecordStore = <Item extends SavedRecord>(
   loadRecords: async () => {
     const allKeys = await storage.getAllKeys();
     const keys = allKeys.filter(key => key.startsWith(format.keyPrefix));
+    const rows = await readRows(storage, keys);
     const records: Item[] = [];
-    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
-      const rows = await storage.getMany(batchKeys);
-      for (const key of batchKeys) {
-        const row = decodeRow(format, rows[key] ?? '');
-        if (row.status === 'ok' && key === format.keyPrefix + row.value.id) {
-          records.push(row.value);
-        }
+    keys.forEach((key, index) => {
+      const row = decodeRow(format, rows[index]);
+      if (row.status === 'ok' && key === format.keyPrefix + row.value.id) {
+        records.push(row.value);
       }
-    }
+    });
     return {records, unreadableCount: keys.length - records.length};
   },
 
