@@ -59,6 +59,21 @@ describe('markers', () => {
     expect(await screen.findByDisplayValue('Gate code 12')).toBeOnTheScreen();
   });
 
+  test('the destination replaces the pin of its bookmark', async () => {
+    await openMap([BOOKMARK]);
+    pressButton('17 Linden Street');
+    fireEvent.press(
+      await screen.findByRole('button', {name: 'Guide me there'}),
+    );
+
+    fireEvent.press(await screen.findByRole('tab', {name: 'Map'}));
+
+    expect(
+      await screen.findByLabelText('Destination: 17 Linden Street'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByLabelText('17 Linden Street')).not.toBeOnTheScreen();
+  });
+
   test('a cluster zooms in until its items are apart', async () => {
     await openMap([
       BOOKMARK,

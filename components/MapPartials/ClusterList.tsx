@@ -3,6 +3,7 @@ import CloseIcon from 'lucide-static/icons/x.svg';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsLargeText} from '../../context/useFontScale';
 import {getAddressTitle, getPlateText} from '../../domain/address/addressText';
 import {isBookmark, type SavedItem} from '../../models/savedItem';
 import AppText from '../Reusable/AppText';
@@ -25,6 +26,7 @@ type ClusterListProps = {
 const ClusterList = ({items, onItemPress, onClose}: ClusterListProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
 
   const renderItem = ({item}: {item: SavedItem}) => {
     const title = isBookmark(item) ? getAddressTitle(item) : item.text;
@@ -49,7 +51,7 @@ const ClusterList = ({items, onItemPress, onClose}: ClusterListProps) => {
   };
 
   return (
-    <MapCard style={styles.card}>
+    <MapCard style={[styles.card, !isLargeText && styles.halfHeight]}>
       <FlatList
         data={items}
         renderItem={renderItem}
@@ -76,9 +78,9 @@ const ClusterList = ({items, onItemPress, onClose}: ClusterListProps) => {
 const styles = StyleSheet.create({
   card: {
     flexShrink: 1,
-    maxHeight: '45%',
     paddingVertical: 4,
   },
+  halfHeight: {maxHeight: '50%'},
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -36,7 +36,11 @@ const MapAttribution = ({isMapbox}: MapAttributionProps) => {
             onPress={() => openLink(LINK_URLS[name])}
             style={styles.link}>
             <View style={[styles.pill, {backgroundColor: colors.surface}]}>
-              <AppText variant="caption" isMuted maxFontSizeMultiplier={1}>
+              <AppText
+                variant="caption"
+                isMuted
+                maxFontSizeMultiplier={1}
+                style={styles.text}>
                 {t(`map.attribution.${name}`)}
               </AppText>
             </View>
@@ -55,7 +59,9 @@ const MapAttribution = ({isMapbox}: MapAttributionProps) => {
 const styles = StyleSheet.create({
   links: {flexDirection: 'row', gap: 2, pointerEvents: 'box-none'},
   link: {flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
-  pill: {paddingHorizontal: 5, paddingVertical: 1, borderRadius: radii.pill},
+  pill: {paddingHorizontal: 4, paddingVertical: 1, borderRadius: radii.pill},
+  // The largest size at which the three links fit a 320 dp screen.
+  text: {fontSize: 11},
   logoStrip: {
     height: LOGO_STRIP_HEIGHT,
     alignItems: 'center',

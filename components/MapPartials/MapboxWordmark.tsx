@@ -8,19 +8,22 @@ import Icon from '../Reusable/Icon';
 const WORDMARK = 'mapbox';
 
 type MapboxWordmarkProps = {
-  /** For a map with no room for the attribution links, which are then one tap away. */
-  hasInfoIcon?: boolean;
+  /** Smaller, with an icon that stands for the attribution links one tap away. */
+  isCompact?: boolean;
 };
 
-const MapboxWordmark = ({hasInfoIcon}: MapboxWordmarkProps) => {
+const MapboxWordmark = ({isCompact}: MapboxWordmarkProps) => {
   const {colors} = useTheme();
 
   return (
     <View style={[styles.wordmark, {backgroundColor: colors.surface}]}>
-      <AppText variant="caption" maxFontSizeMultiplier={1} style={styles.text}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1}
+        style={[styles.text, isCompact && styles.compactText]}>
         {WORDMARK}
       </AppText>
-      {hasInfoIcon && <Icon source={InfoIcon} size={11} />}
+      {isCompact && <Icon source={InfoIcon} size={9} />}
     </View>
   );
 };
@@ -35,6 +38,7 @@ const styles = StyleSheet.create({
     opacity: 0.85,
   },
   text: {fontWeight: '800'},
+  compactText: {fontSize: 9, lineHeight: 12},
 });
 
 export default MapboxWordmark;

@@ -47,7 +47,7 @@ const MiniMapContent = ({
       />
       {isMapbox && (
         <View style={styles.attribution}>
-          <MapboxWordmark hasInfoIcon />
+          <MapboxWordmark isCompact />
         </View>
       )}
       <MiniMapDestination camera={camera} sideLength={sideLength} />
