@@ -11,7 +11,7 @@ import {database} from './standIns/storage';
 import {followPosition} from './street/nearbyStreet';
 
 await applySeed();
-await followPosition();
+followPosition();
 installAppVisibility();
 installPoseControls();
 installTextScaling();

@@ -77,7 +77,7 @@ const drawRoof = (fillPolygons: FillPolygons, wall: Wall): void => {
   const scale = lengthM / Math.max(lengthM, startHipM + endHipM);
   const insetM = isPartyWall ? 0 : scale * ROOF_DEPTH_M;
   const topM = style.heightM + scale * ROOF_HEIGHT_M;
-  fillPolygons(shadeColor(isPartyWall ? style.wallColor : ROOF_COLOR, wall), [
+  fillPolygons(shadeColor(ROOF_COLOR, wall), [
     [
       getWallPoint(wall, -OVERLAP_M, style.heightM),
       getWallPoint(wall, lengthM + OVERLAP_M, style.heightM),

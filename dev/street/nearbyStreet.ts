@@ -50,8 +50,7 @@ const loadStreet = async (): Promise<void> => {
   }
 };
 
-/** Resolves when the first street has loaded. */
-export const followPosition = (): Promise<void> => {
+export const followPosition = (): void => {
   cellKey.subscribe(loadStreet);
-  return loadStreet();
+  loadStreet();
 };

@@ -4,8 +4,6 @@ import {DAY_MS} from '../../../domain/durations';
 import type {Settings} from '../../../models/settings';
 import {buildReturningUserRows} from '../../returningUser';
 
-export {DAY_MS};
-
 /** Screen sizes and safe-area insets of three iPhones, in dp. */
 const PHONES = {
   small: {width: 320, height: 568, top: 20, bottom: 0},
@@ -13,7 +11,7 @@ const PHONES = {
   large: {width: 430, height: 932, top: 59, bottom: 34},
 };
 
-export type PhoneSize = keyof typeof PHONES;
+type PhoneSize = keyof typeof PHONES;
 
 type OpenOptions = {
   /** Starts at Welcome, with no permission granted. */
