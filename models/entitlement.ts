@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {timestampSchema} from './timestamp';
 
 /** In the order that the Paywall lists them. */
 export const PLAN_IDS = ['yearly', 'monthly'] as const;
@@ -21,8 +22,6 @@ export type SubscriptionStatus =
   | {state: 'none' | 'expired'}
   /** Google Play reports no `expiresAt`. */
   | {state: 'active' | 'cancelled'; plan: PlanId; expiresAt?: string};
-
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 export const entitlementSchema = v.object({
   trialStart: timestampSchema,

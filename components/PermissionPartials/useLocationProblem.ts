@@ -7,7 +7,7 @@ import type {LocationPermission} from '../../services/interfaces/permissions';
 import type {PositionState} from '../../services/location/positionTracker';
 import {showSystemSettingsError} from './showSystemSettingsError';
 
-export type LocationProblem = {
+type LocationProblem = {
   kind: Exclude<LocationPermission, 'granted'>;
   message: string;
   actionLabel: string;

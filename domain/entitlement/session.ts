@@ -2,7 +2,7 @@ import type {Session} from '../../models/session';
 import {advanceClock, createClockReading} from './monotonicClock';
 
 export const FREE_AR_SECONDS = 20;
-export const SESSION_TIMEOUT_MS = 60_000;
+const SESSION_TIMEOUT_MS = 60_000;
 
 export const createSession = (deviceTimeMs: number): Session => ({
   arSecondsUsed: 0,
