@@ -67,6 +67,7 @@ const FindSheet = ({request}: FindSheetProps) => {
       // A second title line would leave no room above the keyboard.
       title={t(isLargeText ? 'find.shortTitle' : 'find.title')}
       isFullHeight
+      scrollResetKey={query}
       header={<NumberSearchField query={query} onChangeQuery={setQuery} />}>
       {renderContent()}
       {sensorElement}
