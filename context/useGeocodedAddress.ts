@@ -10,7 +10,7 @@ const SAME_HOUSE_TOLERANCE_M = 2;
 const STEADY_DURATION_MS = 600;
 const RETRY_DELAY_MS = 15_000;
 
-export type GeocodingState =
+type GeocodingState =
   | {status: 'idle' | 'pending' | 'failed'}
   | {status: 'ok'; point: AddressPoint};
 

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import type {Tile} from './tile';
-
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+import {timestampSchema} from './timestamp';
 
 /** The cache's index entry for a stored tile. */
 export const cachedTileSchema = v.object({

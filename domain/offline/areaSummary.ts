@@ -9,7 +9,7 @@ export type AreaAvailability =
   /** A tile was corrupt, or gave up its space to the user's own data. */
   | {status: 'incomplete'};
 
-export type AreaSummary = {
+type AreaSummary = {
   pointCount: number;
   byteCount: number;
   availability: AreaAvailability;

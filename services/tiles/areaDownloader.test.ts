@@ -150,3 +150,17 @@ test('refreshes the tiles of an area without adding a second area', async () => 
   expect(tile.points).toMatchObject([{houseNumber: '19'}]);
   expect(await loadAreas(services)).toMatchObject([{id}]);
 });
+
+test('downloads a recent tile again if the shared cache was down then', async () => {
+  const services = startTileServices();
+  services.sharedCache.mockReturnValueOnce(503);
+  await downloadArea(services, 1);
+  jest.advanceTimersByTime(1000);
+
+  await downloadArea(services, 1);
+
+  expect(await services.tileCache.readTile('16/0/20000')).toHaveProperty(
+    'source',
+    'sharedCache',
+  );
+});

@@ -57,16 +57,22 @@ export const createAreaDownloader = ({
 }: Dependencies) => {
   let download: {tileKeys: string[]; controller: AbortController} | null = null;
 
-  const findMissingKeys = async ({tileKeys, minFetchedAtMs}: AreaRequest) => {
+  /** A provisional tile counts only if it was stored after the download began at `startMs`. */
+  const findMissingKeys = async (
+    {tileKeys, minFetchedAtMs}: AreaRequest,
+    startMs: number,
+  ) => {
     const index = await tileCache.loadIndex();
     return tileKeys.filter(tileKey => {
       const entry = index.get(tileKey);
-      return !entry?.isComplete || Date.parse(entry.fetchedAt) < minFetchedAtMs;
+      const cutoffMs = entry?.isProvisional ? startMs : minFetchedAtMs;
+      return !entry?.isComplete || Date.parse(entry.fetchedAt) < cutoffMs;
     });
   };
 
   const downloadTiles = async (request: AreaRequest, signal: AbortSignal) => {
-    let missingKeys = await findMissingKeys(request);
+    const startMs = clock.getTimeMs();
+    let missingKeys = await findMissingKeys(request, startMs);
 
     const reportProgress = (isWaiting: boolean) =>
       request.onProgress({
@@ -75,7 +81,7 @@ export const createAreaDownloader = ({
       });
 
     const assertStored = async (receivedKeys: string[]) => {
-      missingKeys = await findMissingKeys(request);
+      missingKeys = await findMissingKeys(request, startMs);
       const tileKey = receivedKeys.find(key => missingKeys.includes(key));
       if (tileKey) {
         throw new DownloadError(

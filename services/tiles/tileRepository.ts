@@ -53,7 +53,7 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
   };
 
   return {
-    /** `listener` is called once for each batch of tiles that arrives. */
+    /** `listener` is called after each batch of tiles is read or saved. */
     subscribe: revision.subscribe,
 
     /** Null when the tile is not in memory or has expired. */
@@ -101,7 +101,7 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
       await Promise.allSettled(loadedTiles.map(tileCache.writeTile));
     },
 
-    /** By default all of them. A tile in use stays in memory until it is downloaded again. */
+    /** As in TileCache. A removed tile that is in use stays in memory, and needs a download. */
     removeUnpinnedTiles: async (tileKeys?: string[]): Promise<void> => {
       await tileCache.removeUnpinnedTiles(tileKeys);
       const index = await tileCache.loadIndex();

@@ -5,8 +5,8 @@ import {
 } from '../../domain/cache/tileCodec';
 import {cachedTileSchema, type CachedTile} from '../../models/cachedTile';
 import type {Tile} from '../../models/tile';
-import {splitIntoBatches} from '../../utils/arrays';
 import type {KeyValueStorage} from '../interfaces/keyValueStorage';
+import {readRows} from '../storage/readRows';
 import {decodeRow, encodeRow} from '../storage/versionedRow';
 
 const ENTRY_PREFIX = 'tileEntry/';
@@ -16,8 +16,6 @@ const BODY_FORMAT = {version: 1, schema: encodedTileSchema};
 
 /** In UTF-16 code units, so at most 1.5 MB. Android cannot read a row over 2 MB. */
 const MAX_ROW_LENGTH = 500_000;
-/** Before Android 12, SQLite binds at most 999 variables in one statement. */
-const READ_BATCH_SIZE = 500;
 
 export const encodeTileBody = (tile: Tile): string =>
   encodeRow(BODY_FORMAT, encodeTile(tile));
@@ -61,13 +59,8 @@ export const createTileRows = (storage: KeyValueStorage) => ({
     const allKeys = await storage.getAllKeys();
     const entryKeys = allKeys.filter(key => key.startsWith(ENTRY_PREFIX));
     const bodyKeys = allKeys.filter(key => key.startsWith(BODY_PREFIX));
-    const entries: CachedTile[] = [];
-    for (const keys of splitIntoBatches(entryKeys, READ_BATCH_SIZE)) {
-      const rows = await storage.getMany(keys);
-      entries.push(
-        ...Object.values(rows).flatMap(row => decodeEntry(row) ?? []),
-      );
-    }
+    const entryRows = await readRows(storage, entryKeys);
+    const entries = entryRows.flatMap(row => decodeEntry(row) ?? []);
     const usedKeys = new Set(
       entries.flatMap(entry => [getEntryKey(entry), ...getBodyKeys(entry)]),
     );
@@ -83,9 +76,8 @@ export const createTileRows = (storage: KeyValueStorage) => ({
 
   /** Null when the body is missing, corrupt or of another version. */
   readTile: async (entry: CachedTile): Promise<Tile | null> => {
-    const keys = getBodyKeys(entry);
-    const rows = await storage.getMany(keys);
-    return decodeTileBody(keys.map(key => rows[key] ?? '').join(''));
+    const bodyRows = await readRows(storage, getBodyKeys(entry));
+    return decodeTileBody(bodyRows.join(''));
   },
 
   writeTile: (entry: CachedTile, bodyRows: string[]) =>

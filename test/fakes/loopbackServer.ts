@@ -3,7 +3,7 @@ import {createServer, type ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {text} from 'node:stream/consumers';
 
-export type ReplyHandler = (response: ServerResponse) => void;
+type ReplyHandler = (response: ServerResponse) => void;
 
 /** A string `body` is sent as it is, and any other as JSON. */
 export const replyWith =
