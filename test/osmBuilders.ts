@@ -2,7 +2,7 @@ import {readOsmElements} from '../domain/osm/readOsmElements';
 import {offsetFromOrigin} from './builders';
 
 /** Positions are `[east, north]` in metres from ORIGIN, which is in Bristol. */
-export const buildGeometry = positions =>
+const buildGeometry = positions =>
   positions.map(([east, north]) => {
     const {lat, lng} = offsetFromOrigin(east, north);
     return {lat, lon: lng};

@@ -4,7 +4,7 @@ import {
   buildTile,
   offsetFromOrigin,
 } from '../../test/builders';
-import {fakeCamera} from '../../test/fakes/fakeCamera';
+import {createFakeServices} from '../../test/fakes/fakeServices';
 import {createFakeTileSources} from '../../test/fakes/fakeTileSources';
 import {pressButton, renderSheet} from '../../test/renderWithItems';
 
@@ -42,7 +42,10 @@ test('choosing a unit starts guidance to its label under its own number', async 
 });
 
 test('gives the distance alone without a compass', async () => {
-  const camera = {...fakeCamera, OrientationSensor: () => null};
+  const camera = {
+    ...createFakeServices().camera,
+    OrientationSensor: () => null,
+  };
   await renderFind([buildPointAhead()], null, {camera});
 
   expect(

@@ -14,7 +14,7 @@ const MAX_CLOSEST_RESULTS = 4;
 const NEARBY_RADIUS_M = 300;
 
 /** `anchor` is in the scene's frame. */
-export type SearchResult = {
+type SearchResult = {
   addressPointId: string;
   address: Address;
   anchor: LocalPoint;
