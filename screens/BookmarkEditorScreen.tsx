@@ -10,6 +10,7 @@ import ItemEditor from '../components/EditorPartials/ItemEditor';
 import {useOpenedRecord} from '../components/EditorPartials/useOpenedRecord';
 import Divider from '../components/Reusable/Divider';
 import type {RootStackParamList} from '../navigation/routes';
+import {useStoreSelector} from '../redux/hooks/storeHooks';
 import {selectAllBookmarks} from '../redux/slices/bookmarksSlice';
 
 type BookmarkEditorScreenProps = NativeStackScreenProps<
@@ -19,6 +20,8 @@ type BookmarkEditorScreenProps = NativeStackScreenProps<
 
 const BookmarkEditorScreen = ({route: {params}}: BookmarkEditorScreenProps) => {
   const bookmark = useOpenedRecord(selectAllBookmarks, params.bookmarkId);
+  // Address Detail dismisses the keyboard while it closes.
+  const hasSheet = useStoreSelector(state => state.sheet.request !== null);
   if (!bookmark) {
     return null;
   }
@@ -27,7 +30,7 @@ const BookmarkEditorScreen = ({route: {params}}: BookmarkEditorScreenProps) => {
   return (
     <ItemEditor
       item={bookmark}
-      autoFocus={params.focusesNote}
+      shouldFocus={params.focusesNote && !hasSheet}
       summary={<AddressHeading address={bookmark} />}>
       <View>
         <DistanceRow to={bookmark} />

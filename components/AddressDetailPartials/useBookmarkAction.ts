@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {findBookmarkForAddress} from '../../domain/records/findBookmarkForAddress';
 import type {Address} from '../../models/addressPoint';
@@ -27,9 +28,21 @@ export const useBookmarkAction = (): AddressAction => {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const dispatch = useStoreDispatch();
+  const isSheetOpen = useStoreSelector(state => state.sheet.isOpen);
   const bookmarks = useStoreSelector(selectAllBookmarks);
   const runPaidAction = usePaidAction();
   const openEditor = useOpenBookmarkEditor();
+
+  const confirmBookmark = () => {
+    const message = t('address.bookmarkSaved');
+    haptics.playSuccess();
+    if (isSheetOpen) {
+      // The sheet's button shows the new state, and a toast would cover its actions.
+      AccessibilityInfo.announceForAccessibility(message);
+    } else {
+      showToast({kind: 'success', message});
+    }
+  };
 
   return (address, addressPointId) =>
     runPaidAction(async () => {
@@ -44,8 +57,7 @@ export const useBookmarkAction = (): AddressAction => {
       }
       try {
         await dispatch(createBookmark(address, addressPointId));
-        haptics.playSuccess();
-        showToast({kind: 'success', message: t('address.bookmarkSaved')});
+        confirmBookmark();
       } catch {
         showToast({kind: 'error', message: t('saved.saveFailed')});
       }

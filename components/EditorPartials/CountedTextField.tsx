@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import AppText from '../Reusable/AppText';
@@ -14,13 +14,15 @@ type CountedTextFieldProps = {
   value: string;
   /** In code points. A longer text shows an error; truncating it would lose part of a paste. */
   maxLength: number;
-  autoFocus?: boolean;
+  /** The field takes the focus when this becomes true. */
+  shouldFocus?: boolean;
   onChangeText(text: string): void;
 };
 
 const CountedTextField = ({
   label,
   maxLength,
+  shouldFocus,
   ...inputProps
 }: CountedTextFieldProps) => {
   const {t} = useTranslation();
@@ -29,6 +31,13 @@ const CountedTextField = ({
   const length = [...inputProps.value].length;
   const isTooLong = length > maxLength;
   const validBorderColor = isFocused ? colors.accent : colors.border;
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (shouldFocus) {
+      input.current?.focus();
+    }
+  }, [shouldFocus]);
 
   return (
     <View style={styles.container}>
@@ -41,6 +50,7 @@ const CountedTextField = ({
           },
         ]}>
         <AppTextInput
+          ref={input}
           aria-label={label}
           multiline
           onFocus={() => setIsFocused(true)}

@@ -28,7 +28,7 @@ const TEXT_RULES = {
 
 type ItemEditorProps = {
   item: SavedItem;
-  autoFocus?: boolean;
+  shouldFocus?: boolean;
   /** Shown above the text. */
   summary: ReactNode;
   /** Shown below the text. */
@@ -36,7 +36,12 @@ type ItemEditorProps = {
 };
 
 /** Edits a bookmark's note or a memo's text. In free mode the text is read-only. */
-const ItemEditor = ({item, autoFocus, summary, children}: ItemEditorProps) => {
+const ItemEditor = ({
+  item,
+  shouldFocus,
+  summary,
+  children,
+}: ItemEditorProps) => {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const deleteItem = useDeleteItem();
@@ -91,7 +96,7 @@ const ItemEditor = ({item, autoFocus, summary, children}: ItemEditorProps) => {
             placeholder={t(`saved.${kind}.placeholder`)}
             value={text}
             maxLength={maxLength}
-            autoFocus={autoFocus}
+            shouldFocus={shouldFocus}
             onChangeText={setText}
           />
           {hasFailed && <ErrorText message={t('saved.saveFailed')} />}

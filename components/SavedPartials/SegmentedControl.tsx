@@ -37,7 +37,7 @@ const SegmentedControl = <Value extends string>({
               isSelected && styles.selected,
             ]}>
             <AppText
-              variant="bodyStrong"
+              variant={isLargeText ? 'smallStrong' : 'bodyStrong'}
               isCentered
               color={isSelected ? brandColors.headerEnd : brandColors.onHeader}>
               {label}

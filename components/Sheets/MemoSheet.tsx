@@ -79,7 +79,7 @@ const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
           placeholder={t('saved.memo.placeholder')}
           value={text}
           maxLength={MAX_MEMO_LENGTH}
-          autoFocus
+          shouldFocus
           onChangeText={setText}
         />
         <MemoDistanceSlider distanceM={distanceM} onChange={changeDistance} />

@@ -33,10 +33,10 @@ test('requires every token', () => {
   ).toEqual([]);
 });
 
-test('lists number 17 before 117', () => {
+test.each(['17', 'lind 17'])('lists number 17 before 117 for %j', query => {
   const items = ['117', '17'].map(houseNumber => buildBookmark({houseNumber}));
 
-  expect(searchItems(items, '17').map(item => item.houseNumber)).toEqual([
+  expect(searchItems(items, query).map(item => item.houseNumber)).toEqual([
     '17',
     '117',
   ]);

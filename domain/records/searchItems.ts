@@ -26,8 +26,8 @@ export const getSearchText = (item: SavedItem): string => {
 };
 
 /**
- * The items that contain every token of `query`. Those with the tokens whole and
- * in sequence come first, so that `17` lists 17 before 117.
+ * The items that contain every token of `query`. Those that contain its numbers
+ * whole come first, so that `linden 17` lists 17 before 117.
  */
 export const searchItems = (items: SavedItem[], query: string): SavedItem[] => {
   const normalizedQuery = normalizeSearchText(query);
@@ -35,14 +35,16 @@ export const searchItems = (items: SavedItem[], query: string): SavedItem[] => {
     return items;
   }
   const tokens = normalizedQuery.split(' ');
-  const phrase = ` ${normalizedQuery} `;
-  const phraseMatches: SavedItem[] = [];
-  const otherMatches: SavedItem[] = [];
-  for (const item of items) {
+  const numberSequences = normalizedQuery.match(/\d+( \d+)*/g) ?? [];
+  const wholeNumbers = numberSequences.map(sequence => ` ${sequence} `);
+  const exactMatches: SavedItem[] = [];
+  const partialMatches: SavedItem[] = [];
+  items.forEach(item => {
     const text = getSearchText(item);
-    if (tokens.every(token => text.includes(token))) {
-      (text.includes(phrase) ? phraseMatches : otherMatches).push(item);
+    const isInText = (part: string) => text.includes(part);
+    if (tokens.every(isInText)) {
+      (wholeNumbers.every(isInText) ? exactMatches : partialMatches).push(item);
     }
-  }
-  return phraseMatches.concat(otherMatches);
+  });
+  return exactMatches.concat(partialMatches);
 };

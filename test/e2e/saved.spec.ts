@@ -1,4 +1,5 @@
 import {buildBookmark, buildRecordRows} from '../recordBuilders';
+import {getLabel} from './arLocators';
 import {dragRowLeft, openSavedTab} from './savedSteps';
 import {expect, test} from './support/fixtures';
 
@@ -27,6 +28,19 @@ test('acceptance check 8: a note survives a restart, and undo restores a deleted
   await app.restart();
   await openSavedTab(page);
   await expect(row).toContainText('Gate code 4821');
+});
+
+test('Note in Address Detail opens the editor with the field focused', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+
+  await getLabel(page, '17').click();
+  await page.getByRole('button', {name: 'Note', exact: true}).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('textbox', {name: 'Note'})).toBeFocused();
 });
 
 test('one undo restores two bookmarks that were deleted by swiping', async ({
