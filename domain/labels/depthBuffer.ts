@@ -16,7 +16,7 @@ const COLUMNS_PER_TURN = 360 / COLUMN_WIDTH_DEG;
 const COLUMNS_PER_RADIAN = radiansToDegrees(1) / COLUMN_WIDTH_DEG;
 
 /** Searched outwards, each only where the nearer ones leave the view open. */
-export const DEPTH_BANDS = [
+const DEPTH_BANDS = [
   {nearM: 0, farM: 25},
   {nearM: 25, farM: 50},
   {nearM: 50, farM: 100},
@@ -24,6 +24,9 @@ export const DEPTH_BANDS = [
   {nearM: 160, farM: 230},
   {nearM: 230, farM: 300},
 ];
+
+export const getDepthBands = (radiusM: number) =>
+  DEPTH_BANDS.filter(({nearM}) => nearM < radiusM);
 
 /** The nearest wall in one direction. `depthM` is Infinity when there is none. */
 type Column = {
@@ -177,9 +180,7 @@ export const createDepthBuffer = (
 ): DepthBuffer => {
   const buffer = {viewpoint, columns: createColumns(headingDeg, halfAngleDeg)};
   const drawnBuildings = new Set<Building>();
-  for (const {nearM, farM} of DEPTH_BANDS.filter(
-    band => band.nearM < radiusM,
-  )) {
+  for (const {nearM, farM} of getDepthBands(radiusM)) {
     for (const box of getOpenBoxes(buffer, nearM, farM)) {
       const nearestFirst = findBuildings(scene, box)
         .filter(building => !drawnBuildings.has(building))

@@ -9,15 +9,11 @@ import {
   getPlateHeight,
   TARGET_PLATE_HEIGHT,
 } from './labelSize';
-import {
-  findStemLength,
-  getMaxStemLength,
-  type PlacedPlate,
-} from './plateLayout';
+import {placePlates, type Plate} from './plateLayout';
 import {getPlateMetrics} from './plateMetrics';
 
-/** A shown label ranks as if this much nearer, so that near ties do not swap. */
-const SHOWN_DISTANCE_FACTOR = 0.8;
+/** A shown label ranks as if this much nearer, so that only a much nearer newcomer takes its space. */
+const SHOWN_DISTANCE_FACTOR = 0.5;
 
 const getRankDistanceM = ({
   isPinned,
@@ -38,6 +34,37 @@ const selectPlateHeight = (
     : getPlateHeight(distanceM, previous?.plateHeight);
 };
 
+const getBlockedAction = ({
+  isPinned,
+  point,
+}: LabelCandidate): Plate['whenBlocked'] => {
+  if (isPinned) {
+    return 'raiseUntilClear';
+  }
+  // Interpolated numbers can be 2 m apart, and would fill both rows.
+  return point.isApproximate ? 'omit' : 'raiseOneRow';
+};
+
+const createPlate = (candidate: LabelCandidate, view: LabelView) => {
+  const {point, distanceM, turnDeg, isPinned, previous} = candidate;
+  const {focalLength} = view.viewport;
+  const heightM = getDotHeightM(distanceM, view.eyeHeightM, previous?.heightM);
+  const height = selectPlateHeight(candidate, view);
+  return {
+    candidate,
+    heightM,
+    x: focalLength * degreesToRadians(turnDeg),
+    dotY: focalLength * Math.atan2(heightM - view.eyeHeightM, distanceM),
+    width: getPlateMetrics(getPlateText(point), height).width,
+    height,
+    whenBlocked: getBlockedAction(candidate),
+    previousStemLength: isPinned ? undefined : previous?.stemLength,
+  };
+};
+
+const isInMargin = ({isPinned, isOnScreen}: LabelCandidate): boolean =>
+  !isPinned && !isOnScreen;
+
 const isSameLabel = (a: Label, b: Label): boolean =>
   a.point === b.point &&
   a.anchor === b.anchor &&
@@ -55,46 +82,22 @@ export const layoutLabels = (
   view: LabelView,
   previousLabels: Label[],
 ): Label[] => {
-  const {focalLength} = view.viewport;
-  const candidates = findLabelCandidates(scene, view, previousLabels).sort(
-    (a, b) => getRankDistanceM(a) - getRankDistanceM(b),
+  const placedPlates = placePlates(
+    findLabelCandidates(scene, view, previousLabels)
+      .sort((a, b) => getRankDistanceM(a) - getRankDistanceM(b))
+      .map(candidate => createPlate(candidate, view)),
   );
-
-  const placedPlates: PlacedPlate[] = [];
-  const onScreenLabels: Label[] = [];
-  const offScreenLabels: Label[] = [];
-  for (const candidate of candidates) {
-    const {point, anchor, distanceM, turnDeg, isOnScreen, isPinned, previous} =
-      candidate;
-    const heightM = getDotHeightM(
-      distanceM,
-      view.eyeHeightM,
-      previous?.heightM,
-    );
-    const plateHeight = selectPlateHeight(candidate, view);
-    const plate = {
-      x: focalLength * degreesToRadians(turnDeg),
-      dotY: focalLength * Math.atan2(heightM - view.eyeHeightM, distanceM),
-      width: getPlateMetrics(getPlateText(point), plateHeight).width,
-      height: plateHeight,
-    };
-    const stemLength = findStemLength(
-      plate,
-      placedPlates,
-      previous?.stemLength,
-    );
-    if (isPinned || stemLength <= getMaxStemLength(plate, placedPlates)) {
-      placedPlates.push({plate, stemLength});
-      const label = {point, anchor, heightM, plateHeight, stemLength};
-      const group = isPinned || isOnScreen ? onScreenLabels : offScreenLabels;
-      group.push(previous && isSameLabel(label, previous) ? previous : label);
-    }
-  }
-
-  const labels = [...onScreenLabels, ...offScreenLabels].slice(
-    0,
-    view.maxLabels,
-  );
+  // Labels that wait beyond the edge of the screen get only what is left of the limit.
+  const labels = [
+    ...placedPlates.filter(({plate}) => !isInMargin(plate.candidate)),
+    ...placedPlates.filter(({plate}) => isInMargin(plate.candidate)),
+  ]
+    .slice(0, view.maxLabels)
+    .map(({plate: {candidate, heightM, height}, stemLength}) => {
+      const {point, anchor, previous} = candidate;
+      const label = {point, anchor, heightM, plateHeight: height, stemLength};
+      return previous && isSameLabel(label, previous) ? previous : label;
+    });
   const isUnchanged =
     labels.length === previousLabels.length &&
     labels.every(label => previousLabels.includes(label));

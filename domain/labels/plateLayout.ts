@@ -18,9 +18,17 @@ const ENTRY_GAP = 8;
 const PERSPECTIVE_ALLOWANCE = 0.25;
 
 /** The dot is at `x` to the right and `dotY` above the horizon. */
-type Plate = {x: number; dotY: number; width: number; height: number};
+export type Plate = {
+  x: number;
+  dotY: number;
+  width: number;
+  height: number;
+  /** What to do when the shortest stem is blocked. */
+  whenBlocked: 'omit' | 'raiseOneRow' | 'raiseUntilClear';
+  previousStemLength: number | undefined;
+};
 
-export type PlacedPlate = {plate: Plate; stemLength: number};
+type PlacedPlate<Item = Plate> = {plate: Item; stemLength: number};
 
 const findNeighbors = (
   plate: Plate,
@@ -33,52 +41,92 @@ const findNeighbors = (
       (other.plate.width + plate.width) / 2 + gap,
   );
 
-/** The stem lengths at which `plate` would come within `gap` of `other`. */
+/** The stem lengths at which `plate` would come within `gap` of the plate or the stem of `other`. */
 const getBlockedRange = (plate: Plate, other: PlacedPlate, gap: number) => {
   const dotOffset = other.plate.dotY - plate.dotY;
   const margin = gap + PERSPECTIVE_ALLOWANCE * Math.abs(dotOffset);
-  const bottom = dotOffset + other.stemLength;
+  const plateBottom = dotOffset + other.stemLength;
+  const meetsStem = Math.abs(other.plate.x - plate.x) < (plate.width + gap) / 2;
   return {
-    min: bottom - plate.height - margin,
-    max: bottom + other.plate.height + margin,
+    min: (meetsStem ? dotOffset : plateBottom) - plate.height - margin,
+    max: plateBottom + other.plate.height + margin,
   };
 };
 
-/**
- * The shortest stem that keeps `plate` clear of the `placed` ones, or
- * `previousLength` while that is clear and not much longer.
- */
-export const findStemLength = (
+const getBlockedRanges = (plate: Plate, placed: PlacedPlate[], gap: number) =>
+  findNeighbors(plate, placed, gap).map(other =>
+    getBlockedRange(plate, other, gap),
+  );
+
+const findShortestStem = (plate: Plate, placed: PlacedPlate[]): number =>
+  getBlockedRanges(plate, placed, ENTRY_GAP)
+    .sort((a, b) => a.min - b.min)
+    .reduce(
+      (length, {min, max}) =>
+        length > min && length < max ? Math.ceil(max) : length,
+      MIN_STEM_LENGTH,
+    );
+
+const isStemClear = (
   plate: Plate,
   placed: PlacedPlate[],
-  previousLength: number | undefined,
+  length: number,
+): boolean =>
+  getBlockedRanges(plate, placed, MIN_GAP).every(
+    ({min, max}) => length <= min || length >= max,
+  );
+
+const getMaxStemLength = (
+  {whenBlocked}: Plate,
+  neighbors: PlacedPlate[],
 ): number => {
+  switch (whenBlocked) {
+    case 'omit':
+      return MIN_STEM_LENGTH;
+    case 'raiseOneRow':
+      return (
+        MAX_STEM_EXCESS +
+        Math.max(0, ...neighbors.map(({plate}) => plate.height))
+      );
+    case 'raiseUntilClear':
+      return Infinity;
+  }
+};
+
+/** Null when there is no room for `plate`. */
+const findStemLength = (plate: Plate, placed: PlacedPlate[]): number | null => {
   const neighbors = findNeighbors(plate, placed, ENTRY_GAP);
-  let shortestLength = MIN_STEM_LENGTH;
-  const blockedRanges = neighbors
-    .map(other => getBlockedRange(plate, other, ENTRY_GAP))
-    .sort((a, b) => a.min - b.min);
-  for (const {min, max} of blockedRanges) {
-    if (shortestLength > min && shortestLength < max) {
-      shortestLength = Math.ceil(max);
+  const {previousStemLength} = plate;
+  if (previousStemLength && isStemClear(plate, neighbors, previousStemLength)) {
+    return previousStemLength;
+  }
+  const length = findShortestStem(plate, neighbors);
+  return length <= getMaxStemLength(plate, neighbors) ? length : null;
+};
+
+/** Those of `plates` that find room, each with its stem. Earlier plates have priority. */
+export const placePlates = <Item extends Plate>(
+  plates: Item[],
+): PlacedPlate<Item>[] => {
+  const placed: PlacedPlate<Item>[] = [];
+  for (const plate of plates) {
+    const stemLength = findStemLength(plate, placed);
+    if (stemLength !== null) {
+      placed.push({plate, stemLength});
     }
   }
 
-  if (
-    previousLength === undefined ||
-    previousLength > shortestLength + ENTRY_GAP
-  ) {
-    return shortestLength;
+  // A raised plate comes down last, so that it never displaces another.
+  for (const raised of placed.filter(
+    ({stemLength}) => stemLength > MIN_STEM_LENGTH,
+  )) {
+    const length = findShortestStem(
+      raised.plate,
+      placed.filter(other => other !== raised),
+    );
+    if (length < raised.stemLength - ENTRY_GAP) {
+      raised.stemLength = length;
+    }
   }
-  const isPreviousClear = findNeighbors(plate, neighbors, MIN_GAP)
-    .map(other => getBlockedRange(plate, other, MIN_GAP))
-    .every(({min, max}) => previousLength <= min || previousLength >= max);
-  return isPreviousClear ? previousLength : shortestLength;
+  return placed;
 };
-
-export const getMaxStemLength = (plate: Plate, placed: PlacedPlate[]): number =>
-  MAX_STEM_EXCESS +
-  Math.max(
-    0,
-    ...findNeighbors(plate, placed, ENTRY_GAP).map(other => other.plate.height),
-  );

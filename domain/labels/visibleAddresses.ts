@@ -14,14 +14,14 @@ import {
   type Segment,
 } from '../scene/planar';
 import {
-  DEPTH_BANDS,
+  getDepthBands,
   getOcclusionDepthM,
   getOpenBoxes,
   type DepthBuffer,
 } from './depthBuffer';
 
-/** Several times the plates that fit on a screen; farther points would find no room. */
-const SUFFICIENT_POINT_COUNT = 60;
+/** More than the highest label limit; farther points would find no room on the screen. */
+const MAX_STANDALONE_COUNT = 60;
 
 /** A visible point of a wall. */
 export type WallSample = {
@@ -56,27 +56,33 @@ const findFacades = (
   return facades;
 };
 
+/** The nearest addresses that have no outline and stand in front of every wall. */
 const findStandalonePoints = (
   scene: Scene,
   buffer: DepthBuffer,
   radiusM: number,
 ): Set<AddressPoint> => {
   const points = new Set<AddressPoint>();
-  for (const {nearM, farM} of DEPTH_BANDS) {
-    if (nearM >= radiusM || points.size >= SUFFICIENT_POINT_COUNT) {
-      break;
-    }
-    for (const box of getOpenBoxes(buffer, nearM, farM)) {
-      for (const site of findAddressSites(scene, box)) {
-        const occlusionDepthM = getOcclusionDepthM(buffer, site);
-        const isVisible = occlusionDepthM !== null && occlusionDepthM <= 0;
-        if (
-          isVisible &&
-          getPlanarDistanceM(buffer.viewpoint, site) <= farM &&
-          !findSiteBuilding(scene, site)
-        ) {
-          points.add(site.point);
-        }
+  for (const {nearM, farM} of getDepthBands(radiusM)) {
+    const nearestFirst = getOpenBoxes(buffer, nearM, farM)
+      .flatMap(box => findAddressSites(scene, box))
+      .map(site => ({
+        site,
+        distanceM: getPlanarDistanceM(buffer.viewpoint, site),
+      }))
+      .filter(
+        ({site, distanceM}) =>
+          distanceM >= nearM &&
+          distanceM <= farM &&
+          (getOcclusionDepthM(buffer, site) ?? Infinity) <= 0,
+      )
+      .sort((a, b) => a.distanceM - b.distanceM);
+    for (const {site} of nearestFirst) {
+      if (!findSiteBuilding(scene, site)) {
+        points.add(site.point);
+      }
+      if (points.size === MAX_STANDALONE_COUNT) {
+        return points;
       }
     }
   }

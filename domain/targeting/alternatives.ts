@@ -113,11 +113,14 @@ export const selectAlternatives = (
     previousTarget?.point === point &&
     previousTarget.candidateId === (candidates[0]?.id ?? null);
   const previous = isSameTarget ? previousTarget.alternatives : [];
-  const voted = rankRivals(candidates, previous);
-  const alternatives = selectDistinctPlates(point, [
-    ...voted,
-    ...findNeighbors(scene, targetPoint, point),
-  ]);
+  const voted = selectDistinctPlates(point, rankRivals(candidates, previous));
+  const alternatives =
+    voted.length === MAX_ALTERNATIVE_COUNT
+      ? voted
+      : selectDistinctPlates(point, [
+          ...voted,
+          ...findNeighbors(scene, targetPoint, point),
+        ]);
   // Plates must not swap under the user's thumb.
   const isSameSet =
     alternatives.length === previous.length &&

@@ -1,5 +1,6 @@
 // Relative weights of the poses that a reading could have come from.
 import {degreesToRadians} from '../geo/angles';
+import {getOrCompute} from '../scene/getOrCompute';
 import type {Aim} from './aim';
 import {getGaussianWeight, PITCH_SIGMA_DEG} from './sensorError';
 
@@ -37,6 +38,9 @@ const MEASURED_RELATIVE_SIGMA = 0.05;
 
 /** The depth sensor may have measured a hedge or a parked car instead of the wall. */
 const MEASURED_MISMATCH_WEIGHT = 0.1;
+
+/** Hundreds of poses ask for a weight; those within one step share it. */
+const DISTANCE_STEP_M = 0.5;
 
 export const getStreetWeight = (streetDistanceM: number): number =>
   streetDistanceM <= PAVEMENT_DISTANCE_M
@@ -88,9 +92,20 @@ const getMeasurementWeight = (
   );
 };
 
-/** How well a wall at `wallDistanceM` explains the pitch and the measured distance of `aim`. */
-export const getWallWeight = (aim: Aim, wallDistanceM: number): number =>
-  BASE_WEIGHT +
-  getPitchWeight(aim, wallDistanceM) *
-    getDistanceWeight(wallDistanceM) *
-    getMeasurementWeight(aim, wallDistanceM);
+/** Returns how well a wall explains the pitch and the measured distance of `aim`, as a function of its distance. */
+export const createWallWeightLookup = (aim: Aim) => {
+  const weightsByStep = new Map<number, number>();
+  return (wallDistanceM: number): number => {
+    const step = Math.round(wallDistanceM / DISTANCE_STEP_M);
+    const distanceM = step * DISTANCE_STEP_M;
+    return getOrCompute(
+      weightsByStep,
+      step,
+      () =>
+        BASE_WEIGHT +
+        getPitchWeight(aim, distanceM) *
+          getDistanceWeight(distanceM) *
+          getMeasurementWeight(aim, distanceM),
+    );
+  };
+};

@@ -5,7 +5,7 @@ import type {Scene} from '../scene/buildScene';
 import {getDirection, translatePoint} from '../scene/planar';
 import {getPolygonDistanceM} from '../scene/polygon';
 import type {Aim} from './aim';
-import type {Candidate} from './candidate';
+import type {Candidate, WallHit} from './candidate';
 import {findPointMatches, MAX_MATCH_DISTANCE_M} from './nearestMatch';
 import {BASE_WEIGHT, DOOR_WEIGHT} from './plausibility';
 import {getRange, INITIAL_STEADY_DISTANCE_M} from './range';
@@ -23,6 +23,9 @@ const REPLACEMENT_MARGIN = 0.1;
 
 /** Many unnumbered outlines are garages and sheds, which people seldom aim at. */
 const UNNUMBERED_FACTOR = 0.6;
+
+/** Most rays pass a narrow, distant building; they must not outvote it while it is under the reticle. */
+const NEAR_MISS_FACTOR = 0.2;
 
 /** At this position error, the house under the reticle counts double when seen square-on. */
 const RETICLE_SIGMA_M = 1.25;
@@ -60,6 +63,17 @@ const isUnmappedHouseAhead = (
   );
 };
 
+const getNoWallWeight = (
+  scene: Scene,
+  pointAhead: LocalPoint,
+  reticleHit: WallHit | null,
+): number => {
+  if (isUnmappedHouseAhead(scene, pointAhead)) {
+    return DOOR_WEIGHT;
+  }
+  return reticleHit ? BASE_WEIGHT * NEAR_MISS_FACTOR : BASE_WEIGHT;
+};
+
 /** What `aim` may point at, most likely first. */
 export const rankCandidates = (
   scene: Scene,
@@ -83,9 +97,7 @@ export const rankCandidates = (
     getDirection(aim.headingDeg),
     distanceM,
   );
-  const noWallWeight = isUnmappedHouseAhead(scene, pointAhead)
-    ? DOOR_WEIGHT
-    : BASE_WEIGHT;
+  const noWallWeight = getNoWallWeight(scene, pointAhead, reticleHit);
   const votes = castVotes(scene, origin, aim, noWallWeight);
   const reticleFactor = getReticleFactor(votes, aim.accuracyM);
 

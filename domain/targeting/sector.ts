@@ -6,11 +6,17 @@ import type {Scene} from '../scene/buildScene';
 import {getDirection, getSectorBox, type Segment} from '../scene/planar';
 import {findCrossings} from '../scene/polygon';
 
-/**
- * The buildings that a bundle of similar lines can meet, queried once for all
- * of them. Sorted by `minEntryM`, a lower bound of where any line enters one.
- */
-export type Sector = {building: Building; minEntryM: number}[];
+/** A building's bounding box, in metres along and to the right of a sector's axis. */
+type AxisBox = {
+  building: Building;
+  nearM: number;
+  farM: number;
+  leftM: number;
+  rightM: number;
+};
+
+/** The buildings that a bundle of similar lines can meet, nearest first, queried once for all lines. */
+type Sector = {axis: LocalPoint; boxes: AxisBox[]};
 
 /** The stretch of a line that lies inside `building`, which it enters through `wall`. */
 export type Span = {
@@ -18,6 +24,31 @@ export type Span = {
   wall: Segment;
   entryM: number;
   exitM: number;
+};
+
+const getForwardM = (point: LocalPoint, axis: LocalPoint): number =>
+  point.east * axis.east + point.north * axis.north;
+
+const getRightM = (point: LocalPoint, axis: LocalPoint): number =>
+  point.east * axis.north - point.north * axis.east;
+
+const createAxisBox = (building: Building, axis: LocalPoint): AxisBox => {
+  const box = {
+    building,
+    nearM: Infinity,
+    farM: -Infinity,
+    leftM: Infinity,
+    rightM: -Infinity,
+  };
+  for (const {start} of building.walls) {
+    const forwardM = getForwardM(start, axis);
+    const rightM = getRightM(start, axis);
+    box.nearM = forwardM < box.nearM ? forwardM : box.nearM;
+    box.farM = forwardM > box.farM ? forwardM : box.farM;
+    box.leftM = rightM < box.leftM ? rightM : box.leftM;
+    box.rightM = rightM > box.rightM ? rightM : box.rightM;
+  }
+  return box;
 };
 
 /** For lines turned up to `maxTurnDeg` from `headingDeg` that pass within `maxShiftM` of `origin`. */
@@ -37,22 +68,23 @@ export const createSector = (
     maxShiftM,
   );
   const axis = getDirection(headingDeg);
-  const cosTurn = Math.cos(degreesToRadians(maxTurnDeg));
-  const sinTurn = Math.sin(degreesToRadians(maxTurnDeg));
-  const sector = [];
-  for (const building of findBuildings(scene, box)) {
-    const east = building.center.east - origin.east;
-    const north = building.center.north - origin.north;
-    const forwardM = east * axis.east + north * axis.north;
-    const sidewaysM = Math.abs(east * axis.north - north * axis.east);
-    const outsideEdgeM = sidewaysM * cosTurn - Math.abs(forwardM) * sinTurn;
-    if (outsideEdgeM <= building.radiusM + maxShiftM) {
-      const minCenterM =
-        Math.min(forwardM, forwardM * cosTurn) - sidewaysM * sinTurn;
-      sector.push({building, minEntryM: minCenterM - building.radiusM});
-    }
-  }
-  return sector.sort((a, b) => a.minEntryM - b.minEntryM);
+  const maxSlope = Math.tan(degreesToRadians(maxTurnDeg));
+  const isInSector = ({center, radiusM}: Building) => {
+    const offset = {
+      east: center.east - origin.east,
+      north: center.north - origin.north,
+    };
+    const reachM = radiusM + maxShiftM;
+    const farM = getForwardM(offset, axis) + reachM;
+    return (
+      farM >= 0 && Math.abs(getRightM(offset, axis)) <= reachM + farM * maxSlope
+    );
+  };
+  const boxes = findBuildings(scene, box)
+    .filter(isInSector)
+    .map(building => createAxisBox(building, axis))
+    .sort((a, b) => a.nearM - b.nearM);
+  return {axis, boxes};
 };
 
 const compareSpans = (a: Span, b: Span) => a.entryM - b.entryM;
@@ -62,22 +94,25 @@ const compareSpans = (a: Span, b: Span) => a.entryM - b.entryM;
  * `maxOffsetM` of `origin`, which building it is in or faces.
  */
 export const findSpans = (
-  sector: Sector,
+  {axis, boxes}: Sector,
   origin: LocalPoint,
   direction: LocalPoint,
   maxOffsetM: number,
 ): Span[] => {
-  const {east, north} = direction;
-  const originAcrossM = origin.east * north - origin.north * east;
+  const originForwardM = getForwardM(origin, axis);
+  const slope = getRightM(direction, axis) / getForwardM(direction, axis);
+  const interceptM = getRightM(origin, axis) - slope * originForwardM;
   const spans = [];
   let endM = MAX_RANGE_M;
-  for (const {building, minEntryM} of sector) {
-    if (minEntryM > endM) {
+  for (const {building, nearM, farM, leftM, rightM} of boxes) {
+    if (nearM > originForwardM + endM) {
       break;
     }
-    const {center, radiusM} = building;
-    const acrossM = center.east * north - center.north * east - originAcrossM;
-    if (acrossM > radiusM || acrossM < -radiusM) {
+    const atNearM = interceptM + slope * nearM;
+    const atFarM = interceptM + slope * farM;
+    const passesLeft = atNearM < leftM && atFarM < leftM;
+    const passesRight = atNearM > rightM && atFarM > rightM;
+    if (passesLeft || passesRight) {
       continue;
     }
     const crossings = findCrossings(building.walls, origin, direction);
@@ -94,5 +129,5 @@ export const findSpans = (
       }
     }
   }
-  return spans.filter(({entryM}) => entryM <= endM).sort(compareSpans);
+  return spans.sort(compareSpans);
 };

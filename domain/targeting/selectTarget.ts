@@ -59,16 +59,13 @@ const findAnswer = (
   return {...match, alternatives};
 };
 
-/** What the reticle shows. `previousTarget` is the last result, or null after a reset. */
-export const selectTarget = (
+/** The target for the first of `candidates`. */
+const createTarget = (
   scene: Scene | null,
   aim: Aim,
+  candidates: Candidate[],
   previousTarget: Target | null,
 ): Target => {
-  const candidates =
-    scene && aim.manualDistanceM === null
-      ? rankCandidates(scene, aim, previousTarget)
-      : [];
   const wallDistanceM = candidates[0]?.hit?.distanceM ?? Infinity;
   const steadyDistanceM =
     previousTarget?.steadyDistanceM ?? INITIAL_STEADY_DISTANCE_M;
@@ -95,4 +92,28 @@ export const selectTarget = (
       ? range.distanceM
       : steadyDistanceM,
   };
+};
+
+/** What the reticle shows. `previousTarget` is the last result, or null after a reset. */
+export const selectTarget = (
+  scene: Scene | null,
+  aim: Aim,
+  previousTarget: Target | null,
+): Target => {
+  const candidates =
+    scene && aim.manualDistanceM === null
+      ? rankCandidates(scene, aim, previousTarget)
+      : [];
+  const target = createTarget(scene, aim, candidates, previousTarget);
+
+  // With no alternative beside it, a neighbour's number would pass for the unnumbered building's own.
+  const unnumbered = candidates.find(
+    ({hit, isUnderReticle}) => isUnderReticle && !hit?.point,
+  );
+  return unnumbered &&
+    target.point &&
+    target.alternatives.length === 0 &&
+    needsAlternatives(target.point, candidates, previousTarget)
+    ? createTarget(scene, aim, [unnumbered, ...candidates], previousTarget)
+    : target;
 };

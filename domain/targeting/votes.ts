@@ -11,9 +11,9 @@ import {
   type WallHit,
 } from './candidate';
 import {MAX_MATCH_DISTANCE_M} from './nearestMatch';
-import {getStreetWeight, getWallWeight} from './plausibility';
+import {createWallWeightLookup, getStreetWeight} from './plausibility';
 import {getGroundDistanceM} from './range';
-import {createSector, findSpans} from './sector';
+import {createSector, findSpans, type Span} from './sector';
 import {
   ERROR_SAMPLES,
   getPositionSigmaM,
@@ -30,7 +30,10 @@ const getReachM = ({eyeHeightM, pitchDeg}: Aim): number =>
   getGroundDistanceM(eyeHeightM, pitchDeg + 2 * PITCH_SIGMA_DEG) +
   MAX_MATCH_DISTANCE_M;
 
-/** One vote for each outdoor pose of ERROR_SAMPLES, weighted by its plausibility. */
+/**
+ * Each outdoor pose of ERROR_SAMPLES votes for what it faces, weighted by its
+ * plausibility. The poses of one line that face the same wall share a vote.
+ */
 export const castVotes = (
   scene: Scene,
   origin: LocalPoint,
@@ -38,8 +41,8 @@ export const castVotes = (
   noWallWeight: number,
 ): Vote[] => {
   const positionSigmaM = getPositionSigmaM(aim.accuracyM);
-  const maxShiftM = MAX_DEVIATION * positionSigmaM;
   const maxOffsetM = MAX_FORWARD_DEVIATION * positionSigmaM;
+  const maxShiftM = Math.hypot(MAX_DEVIATION * positionSigmaM, maxOffsetM);
   const sector = createSector(
     scene,
     origin,
@@ -50,11 +53,13 @@ export const castVotes = (
   const getStreetDistanceM = createStreetDistanceLookup(
     scene,
     origin,
-    Math.hypot(maxShiftM, maxOffsetM),
+    maxShiftM,
   );
+  const getWallWeight = createWallWeightLookup(aim);
   const reachM = getReachM(aim);
 
   const votes: Vote[] = [];
+  const noWallVote: Vote = {hit: null, weight: 0};
   for (const {
     headingDeviation,
     sidewaysDeviation,
@@ -71,26 +76,36 @@ export const castVotes = (
     );
     const spans = findSpans(sector, lineOrigin, direction, maxOffsetM);
 
+    let spanIndex = 0;
+    let wallVote: Vote | null = null;
     for (const {forwardDeviation, weight} of forwardSamples) {
       const offsetM = forwardDeviation * positionSigmaM;
-      const span = spans.find(({exitM}) => exitM > offsetM);
+      while (spanIndex < spans.length && spans[spanIndex].exitM <= offsetM) {
+        spanIndex++;
+        wallVote = null;
+      }
+      const span: Span | undefined = spans[spanIndex];
       const isIndoors = span && span.entryM <= offsetM;
       if (isIndoors) {
         continue;
       }
       const position = translatePoint(lineOrigin, direction, offsetM);
       const poseWeight = weight * getStreetWeight(getStreetDistanceM(position));
-      if (span && span.entryM - offsetM <= reachM) {
-        votes.push({
-          hit: createWallHit(scene, lineOrigin, direction, span),
-          weight: poseWeight * getWallWeight(aim, span.entryM - offsetM),
-        });
-      } else {
-        votes.push({hit: null, weight: poseWeight * noWallWeight});
+      if (!span || span.entryM - offsetM > reachM) {
+        noWallVote.weight += poseWeight * noWallWeight;
+        continue;
       }
+      if (!wallVote) {
+        wallVote = {
+          hit: createWallHit(scene, lineOrigin, direction, span),
+          weight: 0,
+        };
+        votes.push(wallVote);
+      }
+      wallVote.weight += poseWeight * getWallWeight(span.entryM - offsetM);
     }
   }
-  return votes;
+  return noWallVote.weight > 0 ? [...votes, noWallVote] : votes;
 };
 
 /** Each candidate keeps the hit that is nearest to the reading: `reticleHit`, else its first vote's. */
@@ -100,18 +115,20 @@ export const countVotes = (
 ): Candidate[] => {
   const totalWeight = votes.reduce((sum, {weight}) => sum + weight, 0);
   const candidatesById = new Map<string | null, Candidate>();
-  for (const {hit, weight} of votes) {
+  const getCandidate = (hit: WallHit | null) => {
     const id = getCandidateId(hit);
-    const candidate = getOrCompute(candidatesById, id, () => {
-      const isUnderReticle = hit !== null && id === getCandidateId(reticleHit);
-      return {
-        id,
-        hit: isUnderReticle ? reticleHit : hit,
-        share: 0,
-        isUnderReticle,
-      };
-    });
-    candidate.share += weight / totalWeight;
+    return getOrCompute(candidatesById, id, () => ({
+      id,
+      hit,
+      share: 0,
+      isUnderReticle: false,
+    }));
+  };
+  if (reticleHit) {
+    getCandidate(reticleHit).isUnderReticle = true;
+  }
+  for (const {hit, weight} of votes) {
+    getCandidate(hit).share += weight / totalWeight;
   }
   return Array.from(candidatesById.values());
 };
