@@ -6,7 +6,7 @@ export type RowFormat<Value> = {
   schema: v.GenericSchema<unknown, Value>;
 };
 
-export type DecodedRow<Value> =
+type DecodedRow<Value> =
   | {status: 'ok'; value: Value}
   | {status: 'corrupt'}
   /** Written by a release with another version of the format. */
