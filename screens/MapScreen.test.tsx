@@ -2,33 +2,24 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Linking, StatusBar} from 'react-native';
 import OutlineMap from '../components/MapPartials/OutlineMap';
 import {offsetFromOrigin, ORIGIN} from '../test/builders';
-import {createMemoryStorage} from '../test/fakes/memoryStorage';
-import {
-  buildBookmark,
-  buildMemo,
-  buildRecordRows,
-} from '../test/recordBuilders';
-import {renderApp} from '../test/renderApp';
-import {buildReturningUserRows} from '../test/returningUser';
+import {fakeCamera} from '../test/fakes/fakeCamera';
+import {buildBookmark, buildMemo} from '../test/recordBuilders';
+import {pressButton, renderWithItems} from '../test/renderWithItems';
 import {createObservable} from '../utils/observable';
 
 const BOOKMARK = buildBookmark(offsetFromOrigin(9, 8));
 const NO_LOCATION = {watchPosition: () => () => {}};
+const NO_ORIENTATION = {...fakeCamera, OrientationSensor: () => null};
 
 const MapSurface = () => null;
 
 const getButton = name => screen.getByRole('button', {name});
-const pressButton = name => fireEvent.press(getButton(name));
 const openTab = name =>
   act(async () => fireEvent.press(screen.getByRole('tab', {name})));
 const getCamera = () => screen.UNSAFE_getByType(OutlineMap).props.camera;
 
 const openMap = async (items, services = {}) => {
-  const storage = createMemoryStorage({
-    ...buildReturningUserRows(Date.now()),
-    ...buildRecordRows(items),
-  });
-  await renderApp({storage, ...services});
+  await renderWithItems({items, camera: NO_ORIENTATION, ...services});
   await openTab('Map');
   await act(async () =>
     fireEvent(screen.getByTestId('map-screen'), 'layout', {
@@ -41,7 +32,7 @@ describe('markers', () => {
   test('a pin opens Address Detail', async () => {
     await openMap([BOOKMARK]);
 
-    pressButton('17 Linden Street');
+    await pressButton('17 Linden Street');
 
     expect(
       await screen.findByRole('button', {name: 'Open in map app'}),
@@ -54,17 +45,15 @@ describe('markers', () => {
       buildMemo({text: 'Gate code 12', ...offsetFromOrigin(9, 8)}),
     ]);
 
-    pressButton('Gate code 12');
+    await pressButton('Gate code 12');
 
     expect(await screen.findByDisplayValue('Gate code 12')).toBeOnTheScreen();
   });
 
   test('the destination replaces the pin of its bookmark', async () => {
     await openMap([BOOKMARK]);
-    pressButton('17 Linden Street');
-    fireEvent.press(
-      await screen.findByRole('button', {name: 'Guide me there'}),
-    );
+    await pressButton('17 Linden Street');
+    await pressButton('Guide me there');
 
     fireEvent.press(await screen.findByRole('tab', {name: 'Map'}));
 
@@ -80,7 +69,7 @@ describe('markers', () => {
       buildBookmark({houseNumber: '19', ...offsetFromOrigin(15, 8)}),
     ]);
 
-    pressButton('2 bookmarks');
+    await pressButton('2 bookmarks');
 
     expect(
       await screen.findByRole('button', {name: '19 Linden Street'}),
@@ -94,7 +83,7 @@ describe('markers', () => {
       buildMemo({text: 'Dog'}),
     ]);
 
-    pressButton('2 memos');
+    await pressButton('2 memos');
 
     expect(getButton('Dog')).toBeOnTheScreen();
   });
@@ -117,7 +106,7 @@ describe('camera', () => {
 
   test('is kept across a tab switch', async () => {
     await openMap([]);
-    pressButton('Zoom out');
+    await pressButton('Zoom out');
 
     await openTab('Saved');
     await openTab('Map');
@@ -129,7 +118,7 @@ describe('camera', () => {
     await openMap([buildBookmark(offsetFromOrigin(5000, 0))]);
     expect(screen.queryByLabelText('17 Linden Street')).not.toBeOnTheScreen();
 
-    pressButton('Show all saved items');
+    await pressButton('Show all saved items');
 
     expect(await screen.findByLabelText('17 Linden Street')).toBeOnTheScreen();
   });
@@ -177,7 +166,7 @@ describe('with a MapSurface', () => {
     await openMap([], {MapSurface});
     await failTiles();
 
-    pressButton('Try again');
+    await pressButton('Try again');
 
     expect(
       await screen.findByRole('link', {name: '© Mapbox'}),

@@ -34,27 +34,5 @@ export const createCanvasProjection = (
     return points;
   };
 
-  /** True when the bounding box of `path` intersects the canvas. */
-  const isPathVisible = (path: number[]): boolean => {
-    let west = path[0];
-    let east = west;
-    let south = path[1];
-    let north = south;
-    for (let index = 2; index < path.length; index += 2) {
-      const lng = path[index];
-      const lat = path[index + 1];
-      west = lng < west ? lng : west;
-      east = lng > east ? lng : east;
-      south = lat < south ? lat : south;
-      north = lat > north ? lat : north;
-    }
-    return (
-      getY(south) >= 0 &&
-      getY(north) <= height &&
-      getX(east) >= 0 &&
-      getX(west) <= width
-    );
-  };
-
-  return {projectPoint, projectPath, isPathVisible};
+  return {projectPoint, projectPath};
 };

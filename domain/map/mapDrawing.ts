@@ -8,6 +8,7 @@ import {filterInBounds, getVisibleBounds, type MapCamera} from './mapCamera';
 import type {MapLabel} from './mapLabel';
 import {placeMapLabels} from './placeMapLabels';
 import {getStreetLabelCandidates} from './streetLabelCandidates';
+import {findVisibleOutlines, findVisibleStreets} from './visibleFeatures';
 import type {MapSize} from './worldCamera';
 
 /** Below this a phone's screen spans more tiles than can be read without a stall. */
@@ -23,11 +24,6 @@ export const getDrawnTileKeys = (camera: MapCamera, size: MapSize): string[] =>
     ? []
     : getTileKeysInBounds(getVisibleBounds(camera, size));
 
-/** An outline or a street is repeated in each tile that it touches. */
-const removeDuplicates = <Item extends {id: string}>(items: Item[]): Item[] => [
-  ...new Map(items.map(item => [item.id, item])).values(),
-];
-
 const formatLine = (points: ScreenPoint[]): string =>
   'M' +
   points
@@ -40,13 +36,11 @@ export const drawMapShapes = (
   camera: MapCamera,
   size: MapSize,
 ): MapShapes => {
-  const {projectPath, isPathVisible} = createCanvasProjection(camera, size);
+  const {projectPath} = createCanvasProjection(camera, size);
   const drawRings = (rings: number[][]) =>
     rings.map(ring => `${formatLine(projectPath(ring))}Z`).join('');
 
-  const streets = removeDuplicates(
-    tiles.flatMap(tile => tile.streets.filter(({path}) => isPathVisible(path))),
-  );
+  const streets = findVisibleStreets(tiles, camera, size);
   const drawStreets = (kind: Street['kind']) =>
     streets
       .filter(street => street.kind === kind)
@@ -54,11 +48,7 @@ export const drawMapShapes = (
       .join('');
 
   const hasDetail = camera.zoom >= MIN_BUILDING_ZOOM;
-  const outlines = removeDuplicates(
-    (hasDetail ? tiles : []).flatMap(tile =>
-      tile.outlines.filter(({rings}) => rings.some(isPathVisible)),
-    ),
-  );
+  const outlines = hasDetail ? findVisibleOutlines(tiles, camera, size) : [];
   const tileRings = tiles.map(({tileKey}) => {
     const {west, south, east, north} = getTileBounds(tileKey);
     return [west, north, east, north, east, south, west, south];
@@ -81,15 +71,11 @@ export const drawMapLabels = (
   fontSize: number,
   markerPositions: Coordinates[],
 ): {streetLabels: MapLabel[]; numberLabels: MapLabel[]} => {
-  const {projectPoint, projectPath, isPathVisible} = createCanvasProjection(
-    camera,
-    size,
-  );
+  const {projectPoint, projectPath} = createCanvasProjection(camera, size);
   const bounds = getVisibleBounds(camera, size);
 
-  const streets = removeDuplicates(tiles.flatMap(tile => tile.streets)).flatMap(
-    ({name, path}) =>
-      name && isPathVisible(path) ? [{name, points: projectPath(path)}] : [],
+  const streets = findVisibleStreets(tiles, camera, size).flatMap(
+    ({name, path}) => (name ? [{name, points: projectPath(path)}] : []),
   );
   const numbers = (camera.zoom >= MIN_NUMBER_ZOOM ? tiles : [])
     .flatMap(tile => filterInBounds(tile.points, bounds))
