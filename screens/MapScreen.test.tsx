@@ -2,14 +2,14 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Linking, StatusBar} from 'react-native';
 import OutlineMap from '../components/MapPartials/OutlineMap';
 import {offsetFromOrigin, ORIGIN} from '../test/builders';
-import {fakeCamera} from '../test/fakes/fakeCamera';
+import {createFakeCamera} from '../test/fakes/fakeCamera';
 import {buildBookmark, buildMemo} from '../test/recordBuilders';
 import {pressButton, renderWithItems} from '../test/renderWithItems';
 import {createObservable} from '../utils/observable';
 
 const BOOKMARK = buildBookmark(offsetFromOrigin(9, 8));
 const NO_LOCATION = {watchPosition: () => () => {}};
-const NO_ORIENTATION = {...fakeCamera, OrientationSensor: () => null};
+const NO_ORIENTATION = {...createFakeCamera(), OrientationSensor: () => null};
 
 const MapSurface = () => null;
 
