@@ -1,7 +1,6 @@
 import {radiansToDegrees} from '../geo/angles';
 import type {LocalPoint} from '../geo/localFrame';
-import {findBuildings, type Building} from '../scene/buildings';
-import type {Scene} from '../scene/buildScene';
+import type {Building} from '../scene/buildings';
 import {
   getDirection,
   getPlanarDistanceM,
@@ -12,8 +11,8 @@ import {
 
 /** About 5 dp of the screen: a narrower facade has no room for a plate. */
 const COLUMN_WIDTH_DEG = 0.5;
-const COLUMNS_PER_TURN = 360 / COLUMN_WIDTH_DEG;
-const COLUMNS_PER_RADIAN = radiansToDegrees(1) / COLUMN_WIDTH_DEG;
+export const COLUMNS_PER_TURN = 360 / COLUMN_WIDTH_DEG;
+export const COLUMNS_PER_RADIAN = radiansToDegrees(1) / COLUMN_WIDTH_DEG;
 
 /** Searched outwards, each only where the nearer ones leave the view open. */
 const DEPTH_BANDS = [
@@ -40,7 +39,7 @@ type Column = {
 export type DepthBuffer = {viewpoint: LocalPoint; columns: Column[]};
 
 /** Fractional, and outside the bounds of `columns` for a point out of view. */
-const getColumnIndex = (
+export const getColumnIndex = (
   {viewpoint, columns}: DepthBuffer,
   point: LocalPoint,
 ): number => {
@@ -55,7 +54,7 @@ const getColumnIndex = (
   return centerIndex + turnRad * COLUMNS_PER_RADIAN;
 };
 
-const getColumns = (
+export const getColumns = (
   {columns}: DepthBuffer,
   fromIndex: number,
   toIndex: number,
@@ -66,61 +65,6 @@ const getColumns = (
         fromIndex < 0 ? 0 : Math.ceil(fromIndex),
         Math.floor(toIndex) + 1,
       );
-
-const drawWall = (buffer: DepthBuffer, building: Building, wall: Segment) => {
-  const {start, end} = wall;
-  const startIndex = getColumnIndex(buffer, start);
-  const endIndex = getColumnIndex(buffer, end);
-  const leftIndex = Math.min(startIndex, endIndex);
-  const rightIndex = Math.max(startIndex, endIndex);
-  const passesBehindViewer = rightIndex - leftIndex > COLUMNS_PER_TURN / 2;
-  const columns = passesBehindViewer
-    ? [
-        ...getColumns(buffer, 0, leftIndex),
-        ...getColumns(buffer, rightIndex, Infinity),
-      ]
-    : getColumns(buffer, leftIndex, rightIndex);
-
-  const {viewpoint} = buffer;
-  const deltaEast = end.east - start.east;
-  const deltaNorth = end.north - start.north;
-  const cross =
-    (start.east - viewpoint.east) * deltaNorth -
-    (start.north - viewpoint.north) * deltaEast;
-  const surface = {building, wall};
-  for (const column of columns) {
-    const {east, north} = column.direction;
-    const depthM = cross / (east * deltaNorth - north * deltaEast);
-    if (depthM > 0 && depthM < column.depthM) {
-      column.depthM = depthM;
-      column.surface = surface;
-    }
-  }
-};
-
-const drawBuilding = (
-  buffer: DepthBuffer,
-  building: Building,
-  distanceM: number,
-) => {
-  const {center, radiusM, walls} = building;
-  if (distanceM > radiusM) {
-    const centerIndex = getColumnIndex(buffer, center);
-    const halfWidth = Math.asin(radiusM / distanceM) * COLUMNS_PER_RADIAN;
-    const columns = getColumns(
-      buffer,
-      centerIndex - halfWidth,
-      centerIndex + halfWidth,
-    );
-    const isHidden = columns.every(({depthM}) => depthM <= distanceM - radiusM);
-    if (isHidden) {
-      return;
-    }
-  }
-  for (const wall of walls) {
-    drawWall(buffer, building, wall);
-  }
-};
 
 /** One box, from `nearM` to `farM`, for each run of columns that no nearer wall closes. */
 export const getOpenBoxes = (
@@ -151,7 +95,10 @@ export const getOpenBoxes = (
 };
 
 /** Columns lie at fixed bearings, so that turning does not change what each one sees. */
-const createColumns = (headingDeg: number, halfAngleDeg: number): Column[] => {
+export const createColumns = (
+  headingDeg: number,
+  halfAngleDeg: number,
+): Column[] => {
   const centerStep = Math.round(headingDeg / COLUMN_WIDTH_DEG);
   const sideCount = Math.ceil(halfAngleDeg / COLUMN_WIDTH_DEG);
   const columns = [];
@@ -169,33 +116,6 @@ const createColumns = (headingDeg: number, halfAngleDeg: number): Column[] => {
     });
   }
   return columns;
-};
-
-export const createDepthBuffer = (
-  scene: Scene,
-  viewpoint: LocalPoint,
-  headingDeg: number,
-  halfAngleDeg: number,
-  radiusM: number,
-): DepthBuffer => {
-  const buffer = {viewpoint, columns: createColumns(headingDeg, halfAngleDeg)};
-  const drawnBuildings = new Set<Building>();
-  for (const {nearM, farM} of getDepthBands(radiusM)) {
-    for (const box of getOpenBoxes(buffer, nearM, farM)) {
-      const nearestFirst = findBuildings(scene, box)
-        .filter(building => !drawnBuildings.has(building))
-        .map(building => ({
-          building,
-          distanceM: getPlanarDistanceM(viewpoint, building.center),
-        }))
-        .sort((a, b) => a.distanceM - b.distanceM);
-      for (const {building, distanceM} of nearestFirst) {
-        drawBuilding(buffer, building, distanceM);
-        drawnBuildings.add(building);
-      }
-    }
-  }
-  return buffer;
 };
 
 /** How far `point` lies behind the nearest wall; negative in front of it, and null out of view. */

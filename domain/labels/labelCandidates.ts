@@ -13,7 +13,8 @@ import {
   getPlanarDistanceM,
   translatePoint,
 } from '../scene/planar';
-import {createDepthBuffer, type DepthBuffer} from './depthBuffer';
+import type {DepthBuffer} from './depthBuffer';
+import {drawDepthBuffer} from './drawDepthBuffer';
 import type {Label, LabelView} from './label';
 import {selectLabelAnchor, type AnchorOptions} from './labelAnchor';
 import {findVisibleAddresses, type WallSample} from './visibleAddresses';
@@ -61,7 +62,7 @@ const createCamera = (scene: Scene, view: LabelView): Camera => {
   const halfViewDeg = radiansToDegrees(
     Math.atan2(viewport.width / 2, viewport.focalLength),
   );
-  const buffer = createDepthBuffer(
+  const buffer = drawDepthBuffer(
     scene,
     findOutdoorPosition(scene, position),
     headingDeg,

@@ -134,6 +134,12 @@ describe('where a label sits', () => {
     expect(getAnchors(scene, {targetId: 'way/1'})).toEqual([[0, 10]]);
   });
 
+  test('ahead when the fix falls inside the target', () => {
+    const view = {position: offsetFromOrigin(0, 13), targetId: 'way/17'};
+
+    expect(getAnchors(terrace, view)).toEqual([[0, 16]]);
+  });
+
   test('on the same wall after the frame of the scene changes', () => {
     const tile = buildTileFrom(buildHouse('1', FAR_PLOT, [3, 40]));
     const previousLabels = getLabels(buildScene([tile]));

@@ -83,6 +83,15 @@ test('the farther of two close plates gets the longer stem', () => {
   expect(far.stemLength).toBeGreaterThan(near.stemLength + near.plateHeight);
 });
 
+test('an interpolated number is left out rather than raised', () => {
+  const scene = buildSceneFrom(
+    buildAddressNode('1', [0, 20]),
+    buildAddressNode('3', [0, 22], {isApproximate: true}),
+  );
+
+  expect(layoutLabels(scene, buildView(), [])).toHaveLength(1);
+});
+
 test('plates in one direction stand in two rows at most', () => {
   const scene = buildSceneFrom(
     ...[40, 45, 50, 55].map(northM =>

@@ -7,7 +7,7 @@ const MIN_WIDTH_RATIO = 1.24;
 /** Text with more characters than this is set smaller. */
 const MAX_SHORT_TEXT_LENGTH = 5;
 
-export type PlateMetrics = {width: number; height: number; fontSize: number};
+type PlateMetrics = {width: number; height: number; fontSize: number};
 
 /** Upper bound of the advance width in Figtree ExtraBold; other scripts are full-width. */
 const getCharacterWidthEm = (character: string): number => {

@@ -2,7 +2,7 @@ import type {LocalPoint} from '../geo/localFrame';
 import {getSegmentsDistanceM, type Segment} from './planar';
 
 /** Where a line crosses `edge`. `distanceM` is negative behind the line's origin. */
-export type Crossing = {distanceM: number; edge: Segment};
+type Crossing = {distanceM: number; edge: Segment};
 
 const NORTH = {east: 0, north: 1};
 

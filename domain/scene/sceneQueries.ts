@@ -7,7 +7,7 @@ import {findBuildings} from './buildings';
 import type {Scene} from './buildScene';
 import {getBoundingBox, getPlanarDistanceM} from './planar';
 
-export type NearbyAddress = {
+type NearbyAddress = {
   point: AddressPoint;
   anchor: LocalPoint;
   distanceM: number;

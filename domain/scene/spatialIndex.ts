@@ -1,14 +1,14 @@
 import Flatbush from 'flatbush';
+import type {Bounds} from '../../models/coordinates';
 import {toCoordinates, type LocalFrame} from '../geo/localFrame';
 import type {Box} from './planar';
 
 /** Indexed in degrees, so that it serves every scene, whatever its frame. */
 export type SpatialIndex<Item> = {items: Item[]; tree: Flatbush | null};
 
-/** `getPath` returns an item's vertices as `[lng, lat, lng, lat, …]`. */
 export const createSpatialIndex = <Item>(
   items: Item[],
-  getPath: (item: Item) => number[],
+  getBounds: (item: Item) => Bounds,
 ): SpatialIndex<Item> => {
   // Flatbush rejects a size of 0.
   if (items.length === 0) {
@@ -16,19 +16,7 @@ export const createSpatialIndex = <Item>(
   }
   const tree = new Flatbush(items.length);
   for (const item of items) {
-    const path = getPath(item);
-    let west = path[0];
-    let east = west;
-    let south = path[1];
-    let north = south;
-    for (let index = 2; index < path.length; index += 2) {
-      const lng = path[index];
-      const lat = path[index + 1];
-      west = lng < west ? lng : west;
-      east = lng > east ? lng : east;
-      south = lat < south ? lat : south;
-      north = lat > north ? lat : north;
-    }
+    const {west, south, east, north} = getBounds(item);
     tree.add(west, south, east, north);
   }
   tree.finish();
@@ -46,8 +34,17 @@ export const searchIndexes = <Item>(
   const found: Item[] = [];
   const searchLongitudes = (west: number, east: number) => {
     for (const {items, tree} of indexes) {
-      for (const index of tree?.search(west, min.lat, east, max.lat) ?? []) {
-        found.push(items[index]);
+      // Most tiles are far from the box; this is cheaper than an empty search.
+      if (
+        tree &&
+        tree.minX <= east &&
+        tree.maxX >= west &&
+        tree.minY <= max.lat &&
+        tree.maxY >= min.lat
+      ) {
+        for (const index of tree.search(west, min.lat, east, max.lat)) {
+          found.push(items[index]);
+        }
       }
     }
   };

@@ -1,5 +1,7 @@
 import type {AddressPoint} from '../../models/addressPoint';
+import type {Bounds} from '../../models/coordinates';
 import type {Outline, Street, Tile} from '../../models/tile';
+import {getPathBounds} from '../osm/rings';
 import {getOrCompute} from './getOrCompute';
 import {createSpatialIndex, type SpatialIndex} from './spatialIndex';
 
@@ -11,17 +13,22 @@ type TileIndexes = {
 
 const indexesByTile = new WeakMap<Tile, TileIndexes>();
 
-const getPointPath = (point: AddressPoint): number[] =>
-  point.repeatPositions
-    ? [point, ...point.repeatPositions].flatMap(({lng, lat}) => [lng, lat])
-    : [point.lng, point.lat];
+const getPointBounds = (point: AddressPoint): Bounds => {
+  const {lng, lat, repeatPositions} = point;
+  return repeatPositions
+    ? getPathBounds(
+        [point, ...repeatPositions].map(position => [
+          position.lng,
+          position.lat,
+        ]),
+      )
+    : {west: lng, south: lat, east: lng, north: lat};
+};
 
 const createTileIndexes = ({points, outlines, streets}: Tile): TileIndexes => ({
-  addresses: createSpatialIndex(points, getPointPath),
-  outlines: createSpatialIndex(outlines, ({rings}) =>
-    rings.length === 1 ? rings[0] : rings.flat(),
-  ),
-  streets: createSpatialIndex(streets, ({path}) => path),
+  addresses: createSpatialIndex(points, getPointBounds),
+  outlines: createSpatialIndex(outlines, ({rings}) => getPathBounds(rings)),
+  streets: createSpatialIndex(streets, ({path}) => getPathBounds([path])),
 });
 
 /** Built once per Tile object, so that a new scene pays only for its new tiles. */

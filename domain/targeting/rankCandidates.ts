@@ -30,7 +30,7 @@ const NEAR_MISS_FACTOR = 0.2;
 /** At this position error, the house under the reticle counts double when seen square-on. */
 const RETICLE_SIGMA_M = 1.25;
 
-/** The angle that a house of a terrace fills shrinks with the square of the cosine; 3 outweighs that. */
+/** The angle that a house fills shrinks with the square of the cosine, so the factor grows faster. */
 const OBLIQUENESS_EXPONENT = 3;
 
 /** cos 75°, which bounds the factor for rays that only graze a wall. */

@@ -106,14 +106,15 @@ export const selectTarget = (
       : [];
   const target = createTarget(scene, aim, candidates, previousTarget);
 
-  // With no alternative beside it, a neighbour's number would pass for the unnumbered building's own.
+  // With no alternative beside it, a neighbour's number would pass for an unnumbered building's own.
+  const isAmbiguityHidden =
+    target.point !== null &&
+    target.alternatives.length === 0 &&
+    needsAlternatives(target.point, candidates, previousTarget);
   const unnumbered = candidates.find(
     ({hit, isUnderReticle}) => isUnderReticle && !hit?.point,
   );
-  return unnumbered &&
-    target.point &&
-    target.alternatives.length === 0 &&
-    needsAlternatives(target.point, candidates, previousTarget)
+  return isAmbiguityHidden && unnumbered
     ? createTarget(scene, aim, [unnumbered, ...candidates], previousTarget)
     : target;
 };

@@ -30,10 +30,7 @@ const getReachM = ({eyeHeightM, pitchDeg}: Aim): number =>
   getGroundDistanceM(eyeHeightM, pitchDeg + 2 * PITCH_SIGMA_DEG) +
   MAX_MATCH_DISTANCE_M;
 
-/**
- * Each outdoor pose of ERROR_SAMPLES votes for what it faces, weighted by its
- * plausibility. The poses of one line that face the same wall share a vote.
- */
+/** Each outdoor pose of ERROR_SAMPLES votes for what it faces, weighted by its plausibility. */
 export const castVotes = (
   scene: Scene,
   origin: LocalPoint,
@@ -59,7 +56,7 @@ export const castVotes = (
   const reachM = getReachM(aim);
 
   const votes: Vote[] = [];
-  const noWallVote: Vote = {hit: null, weight: 0};
+  const hitsBySpan = new Map<Span, WallHit>();
   for (const {
     headingDeviation,
     sidewaysDeviation,
@@ -76,36 +73,28 @@ export const castVotes = (
     );
     const spans = findSpans(sector, lineOrigin, direction, maxOffsetM);
 
-    let spanIndex = 0;
-    let wallVote: Vote | null = null;
     for (const {forwardDeviation, weight} of forwardSamples) {
       const offsetM = forwardDeviation * positionSigmaM;
-      while (spanIndex < spans.length && spans[spanIndex].exitM <= offsetM) {
-        spanIndex++;
-        wallVote = null;
-      }
-      const span: Span | undefined = spans[spanIndex];
+      const span = spans.find(({exitM}) => exitM > offsetM);
       const isIndoors = span && span.entryM <= offsetM;
       if (isIndoors) {
         continue;
       }
       const position = translatePoint(lineOrigin, direction, offsetM);
       const poseWeight = weight * getStreetWeight(getStreetDistanceM(position));
-      if (!span || span.entryM - offsetM > reachM) {
-        noWallVote.weight += poseWeight * noWallWeight;
-        continue;
+      if (span && span.entryM - offsetM <= reachM) {
+        votes.push({
+          hit: getOrCompute(hitsBySpan, span, () =>
+            createWallHit(scene, lineOrigin, direction, span),
+          ),
+          weight: poseWeight * getWallWeight(span.entryM - offsetM),
+        });
+      } else {
+        votes.push({hit: null, weight: poseWeight * noWallWeight});
       }
-      if (!wallVote) {
-        wallVote = {
-          hit: createWallHit(scene, lineOrigin, direction, span),
-          weight: 0,
-        };
-        votes.push(wallVote);
-      }
-      wallVote.weight += poseWeight * getWallWeight(span.entryM - offsetM);
     }
   }
-  return noWallVote.weight > 0 ? [...votes, noWallVote] : votes;
+  return votes;
 };
 
 /** Each candidate keeps the hit that is nearest to the reading: `reticleHit`, else its first vote's. */
