@@ -23,6 +23,10 @@ import {
 /** Five decimals of a degree are about a metre. */
 const GEOCODER_POSITION_DECIMALS = 5;
 
+/** Beyond this, hand tremor moves a pitch-ranged target by metres, and it would never be steady. */
+const MAX_STEADY_RANGE_M = 20;
+const DISTANT_TARGET_TOLERANCE_M = 12;
+
 export type ResolvedTarget = Target & {
   /** `point`, or else the geocoder's answer. Null while neither exists. */
   address: AddressPoint | null;
@@ -89,6 +93,9 @@ export const useTarget = (
   );
   const geocoding = useGeocodedAddress(
     target && !target.point ? target.position : null,
+    target && target.range.distanceM > MAX_STEADY_RANGE_M
+      ? DISTANT_TARGET_TOLERANCE_M
+      : undefined,
   );
 
   if (!target || !fix) {
