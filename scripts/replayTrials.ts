@@ -1,5 +1,6 @@
 import {parseArgs} from 'node:util';
 import {readAreaTiles} from './readAreaFile';
+import {runCommand} from './runCommand';
 import {createTrialPredictor} from './trials/predictTrial';
 import {readTrials} from './trials/readTrials';
 
@@ -29,9 +30,4 @@ const replayTrials = () => {
   );
 };
 
-try {
-  replayTrials();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+runCommand(replayTrials);
