@@ -43,7 +43,7 @@ test.each([
 ])('one step of "%s" applies %j', async (name, expected) => {
   const {store} = await renderSettings();
 
-  fireEvent(screen.getByRole('slider', {name}), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText(name), 'accessibilityAction', {
     nativeEvent: {actionName: 'increment'},
   });
 
@@ -53,9 +53,9 @@ test.each([
 test('Spanish shows the eye height with a decimal comma', async () => {
   await renderSettings({language: 'es'});
 
-  expect(
-    screen.getByRole('slider', {name: 'Altura de los ojos'}),
-  ).toHaveAccessibilityValue({text: '1,5 m'});
+  expect(screen.getByLabelText('Altura de los ojos')).toHaveAccessibilityValue({
+    text: '1,5 m',
+  });
 });
 
 test.each([
