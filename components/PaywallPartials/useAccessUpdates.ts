@@ -1,7 +1,10 @@
 import {useEffect} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {verifySubscription} from '../../redux/actions/billingActions';
-import {startSessionHeartbeat} from '../../redux/actions/sessionActions';
+import {
+  startSessionHeartbeat,
+  verifyClock,
+} from '../../redux/actions/sessionActions';
 import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
 import {useIsAppVisible} from '../../utils/useIsAppVisible';
 
@@ -18,8 +21,10 @@ export const useAccessUpdates = (): void => {
 
   useEffect(() => {
     if (isAppInUse) {
+      const stopHeartbeat = dispatch(startSessionHeartbeat());
+      dispatch(verifyClock());
       dispatch(verifySubscription());
-      return dispatch(startSessionHeartbeat());
+      return stopHeartbeat;
     }
   }, [dispatch, isAppInUse]);
 

@@ -59,15 +59,32 @@ test('a renewing subscription holds past its last known renewal date, which it o
   });
 });
 
-test('a cancelled subscription without an expiry date holds until the store ends it', () => {
-  const entitlement = applySubscriptionStatus(
-    TRIAL,
-    {state: 'cancelled', plan: 'yearly'},
-    START_MS,
-  );
+test.each([
+  [30 * DAY_MS - 1, 'subscription'],
+  [30 * DAY_MS, 'free'],
+])(
+  '%d ms after an unverified renewal, a subscription gives %s access',
+  (offsetMs, expected) => {
+    expect(
+      getAccess(createSubscription('active'), EXPIRY_MS + offsetMs).kind,
+    ).toBe(expected);
+  },
+);
 
-  expect(getAccess(entitlement, EXPIRY_MS).kind).toBe('subscription');
-});
+test.each([
+  ['cancelled', 'monthly', 31],
+  ['cancelled', 'yearly', 366],
+  ['active', 'monthly', 61],
+])(
+  'without an expiry date, a %s %s subscription holds for %d days after its verification',
+  (state, plan, dayCount) => {
+    const entitlement = applySubscriptionStatus(TRIAL, {state, plan}, START_MS);
+    const endMs = START_MS + dayCount * DAY_MS;
+
+    expect(getAccess(entitlement, endMs - 1).kind).toBe('subscription');
+    expect(getAccess(entitlement, endMs).kind).toBe('free');
+  },
+);
 
 test.each(['none', 'expired'])(
   'the status %s ends a subscription and keeps the trial start',

@@ -4,7 +4,9 @@ import {
   getCountdownDelayMs,
   resumeSession,
 } from '../../domain/entitlement/session';
+import {fetchServerTimeMs} from '../../services/serverTime';
 import {
+  correctClock,
   selectIsFreeMode,
   selectSession,
   setSession,
@@ -42,6 +44,23 @@ export const startSessionHeartbeat =
       clearInterval(timer);
       dispatch(recordActivity());
     };
+  };
+
+/**
+ * A device clock behind its earlier readings was either set back or once ahead.
+ * Only a server's clock distinguishes the two.
+ */
+export const verifyClock =
+  (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+    const {lastActivity} = selectSession(getState());
+    if (lastActivity.deviceTimeMs >= lastActivity.monotonicTimeMs) {
+      return;
+    }
+    const serverTimeMs = await fetchServerTimeMs(services);
+    if (serverTimeMs !== null && serverTimeMs < lastActivity.monotonicTimeMs) {
+      const deviceTimeMs = services.clock.getTimeMs();
+      dispatch(correctClock({deviceTimeMs, monotonicTimeMs: serverTimeMs}));
+    }
   };
 
 /** Counts free AR time. Returns the function that stops the count. */

@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {
   applySubscriptionStatus,
+  correctTrialStart,
   createTrialEntitlement,
   getAccess,
 } from '../../domain/entitlement/access';
@@ -10,7 +11,7 @@ import {
   getRemainingArSeconds,
 } from '../../domain/entitlement/session';
 import type {Entitlement, SubscriptionStatus} from '../../models/entitlement';
-import type {Session} from '../../models/session';
+import type {ClockReading, Session} from '../../models/session';
 
 export type StoreOperation = 'purchase' | 'restore';
 
@@ -45,6 +46,14 @@ export const entitlementSlice = createSlice({
     setSession: (state, action: PayloadAction<Session>) => {
       state.session = action.payload;
     },
+    correctClock: (state, action: PayloadAction<ClockReading>) => {
+      state.record = correctTrialStart(
+        state.record,
+        state.session.lastActivity.monotonicTimeMs,
+        action.payload.monotonicTimeMs,
+      );
+      state.session.lastActivity = action.payload;
+    },
     setStoreOperation: (
       state,
       action: PayloadAction<StoreOperation | null>,
@@ -66,7 +75,7 @@ export const entitlementSlice = createSlice({
       state.record = applySubscriptionStatus(
         state.record,
         status,
-        deviceTimeMs,
+        state.session.lastActivity.monotonicTimeMs,
       );
       if (state.record.subscription === 'none') {
         return;
@@ -92,6 +101,7 @@ export const entitlementSlice = createSlice({
 export const {
   setEntitlement,
   setSession,
+  correctClock,
   setStoreOperation,
   markPurchasePending,
   startStatusRequest,
