@@ -1,9 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type ListRenderItem,
+  type ScrollViewProps,
+} from 'react-native';
 import {SCREEN_MARGIN} from '../assets/tokens';
+import HeaderScrollView from '../components/Reusable/HeaderScrollView';
 import SearchField from '../components/Reusable/SearchField';
-import StatusBarFill from '../components/Reusable/StatusBarFill';
 import EmptyList from '../components/SavedPartials/EmptyList';
 import NoSearchMatch from '../components/SavedPartials/NoSearchMatch';
 import SavedHeader, {
@@ -24,6 +30,10 @@ const renderRow: ListRenderItem<SavedItem> = ({item}) => (
   <SavedRow item={item} />
 );
 
+const renderScrollView = (props: ScrollViewProps) => (
+  <HeaderScrollView {...props} />
+);
+
 const SavedScreen = () => {
   const {t} = useTranslation();
   const bookmarks = useStoreSelector(selectAllBookmarks);
@@ -40,43 +50,41 @@ const SavedScreen = () => {
       : t(`saved.emptySegment.${segment}`);
 
   return (
-    <>
-      <StatusBarFill />
-      <FlatList
-        data={matches}
-        renderItem={renderRow}
-        windowSize={RENDER_WINDOW_SIZE}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <SavedHeader
-              segment={segment}
-              itemCounts={{bookmarks: bookmarks.length, memos: memos.length}}
-              onSegmentChange={setSegment}
-            />
-            {items.length > 0 && (
-              <View style={styles.search}>
-                <SearchField
-                  label={t(`saved.search.${segment}`)}
-                  value={query}
-                  onChangeText={setQuery}
-                />
-              </View>
-            )}
-            <UnreadableNotice />
-          </View>
-        }
-        ListEmptyComponent={
-          items.length > 0 ? (
-            <NoSearchMatch query={query} />
-          ) : (
-            <EmptyList message={emptyMessage} />
-          )
-        }
-      />
-    </>
+    <FlatList
+      data={matches}
+      renderItem={renderRow}
+      renderScrollComponent={renderScrollView}
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SavedHeader
+            segment={segment}
+            itemCounts={{bookmarks: bookmarks.length, memos: memos.length}}
+            onSegmentChange={setSegment}
+          />
+          {items.length > 0 && (
+            <View style={styles.search}>
+              <SearchField
+                label={t(`saved.search.${segment}`)}
+                value={query}
+                onChangeText={setQuery}
+              />
+            </View>
+          )}
+          <UnreadableNotice />
+        </View>
+      }
+      ListEmptyComponent={
+        items.length > 0 ? (
+          <NoSearchMatch query={query} />
+        ) : (
+          <EmptyList message={emptyMessage} />
+        )
+      }
+    />
   );
 };
 

@@ -11,14 +11,13 @@ export type ToastContent = {
   action?: {label: string; onPress(): void};
 };
 
-/** Replaces the visible toast. `onHide` is not called for a toast that is replaced. */
-export const showToast = (content: ToastContent, onHide?: () => void): void => {
+/** Replaces the visible toast. */
+export const showToast = (content: ToastContent): void => {
   const isLong = content.kind === 'error' || content.action !== undefined;
   Toast.show({
     type: 'message',
     props: content,
     visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    onHide,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 };

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN} from '../../assets/tokens';
-import {useIsLargeText} from '../../context/useFontScale';
 import {useKeyboardHeight} from '../../utils/useKeyboardHeight';
 import Card from '../Reusable/Card';
-import ScrollingHeader from '../Reusable/ScrollingHeader';
-import StatusBarFill from '../Reusable/StatusBarFill';
+import CurvedHeader from '../Reusable/CurvedHeader';
+import HeaderScrollView from '../Reusable/HeaderScrollView';
 
 const CARD_GAP = 12;
 
@@ -31,7 +30,6 @@ const EditorLayout = ({
 }: EditorLayoutProps) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
   const keyboardHeight = useKeyboardHeight();
   const scrollView = useRef<ScrollView>(null);
   const [formTop, setFormTop] = useState(0);
@@ -43,31 +41,28 @@ const EditorLayout = ({
   }, [keyboardHeight, formTop]);
 
   return (
-    <>
-      <StatusBarFill />
-      <ScrollView
-        ref={scrollView}
-        keyboardShouldPersistTaps="handled"
-        style={{marginBottom: keyboardHeight}}
-        contentContainerStyle={{paddingBottom: insets.bottom}}>
-        <ScrollingHeader
-          title={title}
-          subtitle={isLargeText ? undefined : subtitle}
-          onBack={navigation.goBack}
-          hasOverlappingCard
-        />
-        <Card style={[styles.section, styles.card]}>{summary}</Card>
-        <Card
-          style={[styles.section, styles.card]}
-          onLayout={event => setFormTop(event.nativeEvent.layout.y)}>
-          {children}
-        </Card>
-        <Card style={[styles.section, styles.card, styles.details]}>
-          {details}
-        </Card>
-        <View style={styles.section}>{footer}</View>
-      </ScrollView>
-    </>
+    <HeaderScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      style={{marginBottom: keyboardHeight}}
+      contentContainerStyle={{paddingBottom: insets.bottom}}>
+      <CurvedHeader
+        title={title}
+        subtitle={subtitle}
+        onBack={navigation.goBack}
+        hasOverlappingCard
+      />
+      <Card style={[styles.section, styles.card]}>{summary}</Card>
+      <Card
+        style={[styles.section, styles.card]}
+        onLayout={event => setFormTop(event.nativeEvent.layout.y)}>
+        {children}
+      </Card>
+      <Card style={[styles.section, styles.card, styles.details]}>
+        {details}
+      </Card>
+      <View style={styles.section}>{footer}</View>
+    </HeaderScrollView>
   );
 };
 

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {brandColors} from '../../assets/colors/colors';
 import {SCREEN_MARGIN} from '../../assets/tokens';
+import {useIsLargeText} from '../../context/useFontScale';
 import AppText from './AppText';
 import CurvedBackground, {CURVE_HEIGHT} from './CurvedBackground';
 import IconButton from './IconButton';
@@ -14,6 +15,7 @@ const CARD_OVERLAP = 36;
 
 type CurvedHeaderProps = {
   title: string;
+  /** Omitted with large text. */
   subtitle?: string;
   onBack?(): void;
   /** Shown right of the title. */
@@ -33,6 +35,9 @@ const CurvedHeader = ({
 }: CurvedHeaderProps) => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  // Beside the back button, a large title would break inside a word.
+  const isStacked = isLargeText && onBack !== undefined;
 
   return (
     <View
@@ -42,7 +47,7 @@ const CurvedHeader = ({
         {paddingTop: insets.top + 16},
       ]}>
       <CurvedBackground />
-      <View style={styles.titleRow}>
+      <View style={[styles.titleBar, !isStacked && styles.row]}>
         {onBack && (
           <IconButton
             icon={BackIcon}
@@ -52,14 +57,14 @@ const CurvedHeader = ({
             backgroundColor={brandColors.onHeaderTint}
           />
         )}
-        <View style={styles.titles}>
+        <View style={!isStacked && styles.titles}>
           <AppText
             role="heading"
             variant={onBack ? 'title' : 'display'}
             color={brandColors.onHeader}>
             {title}
           </AppText>
-          {subtitle ? (
+          {subtitle && !isLargeText ? (
             <AppText variant="small" color={brandColors.onHeader}>
               {subtitle}
             </AppText>
@@ -79,7 +84,8 @@ const styles = StyleSheet.create({
     paddingBottom: CURVE_HEIGHT + 16,
   },
   overlapped: {paddingBottom: CARD_OVERLAP + 22, marginBottom: -CARD_OVERLAP},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  titleBar: {gap: 12},
+  row: {flexDirection: 'row', alignItems: 'center'},
   titles: {flex: 1},
 });
 

@@ -1,56 +1,42 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useMemo, type Ref} from 'react';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {brandColors} from '../../assets/colors/colors';
-import {clamp} from '../../domain/clamp';
 
-/** The scroll offset at which the status bar's background is opaque. */
-const FADE_DISTANCE = 16;
 const OVERSCROLL_HEIGHT = 1000;
 
-type HeaderScrollViewProps = {children: ReactNode};
+type HeaderScrollViewProps = ScrollViewProps & {ref?: Ref<ScrollView>};
 
-/** For a screen whose gradient header scrolls away: the light status bar stays legible. */
-const HeaderScrollView = ({children}: HeaderScrollViewProps) => {
+/**
+ * For content that starts with a gradient header. It scrolls below the light
+ * status bar, which keeps the header's colour, so its top inset is 0.
+ */
+const HeaderScrollView = ({
+  children,
+  ...scrollViewProps
+}: HeaderScrollViewProps) => {
   const insets = useSafeAreaInsets();
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event => {
-    scrollOffset.value = event.contentOffset.y;
-  });
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: clamp(scrollOffset.value / FADE_DISTANCE, 0, 1),
-  }));
+  const contentInsets = useMemo(() => ({...insets, top: 0}), [insets]);
 
   return (
     <>
-      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
-        <View style={styles.overscroll} />
-        {children}
-      </Animated.ScrollView>
-      <Animated.View
-        style={[styles.statusBar, {height: insets.top}, fadeStyle]}
-      />
+      <View style={[styles.headerFill, {height: insets.top}]} />
+      <ScrollView {...scrollViewProps}>
+        <View style={[styles.headerFill, styles.overscroll]} />
+        <SafeAreaInsetsContext value={contentInsets}>
+          {children}
+        </SafeAreaInsetsContext>
+      </ScrollView>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  overscroll: {
-    height: OVERSCROLL_HEIGHT,
-    marginTop: -OVERSCROLL_HEIGHT,
-    backgroundColor: brandColors.headerStart,
-  },
-  statusBar: {
-    position: 'absolute',
-    top: 0,
-    width: '100%',
-    backgroundColor: brandColors.headerStart,
-  },
+  headerFill: {backgroundColor: brandColors.headerStart},
+  overscroll: {height: OVERSCROLL_HEIGHT, marginTop: -OVERSCROLL_HEIGHT},
 });
 
 export default HeaderScrollView;

@@ -4,8 +4,11 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {TAB_BAR_HEIGHT} from '../../assets/tokens';
 import type {ToastContent} from '../../utils/toast';
 import {toastClearance} from '../../utils/toastClearance';
+import {useKeyboardHeight} from '../../utils/useKeyboardHeight';
 import {useObservable} from '../../utils/useObservable';
 import ToastCard from './ToastCard';
+
+const TOAST_MARGIN = 12;
 
 const TOAST_CONFIG = {
   // The library keeps a hidden toast mounted, where a screen reader would find it.
@@ -16,6 +19,12 @@ const TOAST_CONFIG = {
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
   const clearance = useObservable(toastClearance);
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardHeight();
+  const bottomOffset = Math.max(
+    insets.bottom + TAB_BAR_HEIGHT + Math.max(clearance, TOAST_MARGIN),
+    keyboardHeight + TOAST_MARGIN,
+  );
 
   return (
     <View style={styles.host}>
@@ -23,7 +32,7 @@ const ToastHost = () => {
         config={TOAST_CONFIG}
         type="message"
         position="bottom"
-        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + Math.max(clearance, 12)}
+        bottomOffset={bottomOffset}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import {createContext, useContext, type ReactNode} from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type AccessibilityProps,
@@ -8,7 +9,6 @@ import {
 } from 'react-native';
 import {Pressable as GesturePressable} from 'react-native-gesture-handler';
 
-/** React Native's Pressable misses taps inside a Modalize sheet on Android. */
 export const InsideSheetContext = createContext(false);
 
 type TouchableProps = AccessibilityProps & {
@@ -25,25 +25,36 @@ const Touchable = ({
   role = 'button',
   ...props
 }: TouchableProps) => {
-  const Component = useContext(InsideSheetContext)
-    ? GesturePressable
-    : Pressable;
+  const isInsideSheet = useContext(InsideSheetContext);
+  const pressableProps = {
+    ...props,
+    role,
+    disabled,
+    onPress: () => onPress(),
+    style: ({pressed}: {pressed: boolean}) => [
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ],
+  };
 
-  return (
-    <Component
-      accessible
-      role={role}
-      disabled={disabled}
-      aria-disabled={disabled}
-      onPress={() => onPress()}
-      style={({pressed}: {pressed: boolean}) => [
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
-      {...props}
-    />
-  );
+  // React Native's Pressable misses taps inside a Modalize sheet on Android.
+  // Gesture Handler's receives them, but ignores the `aria-*` props.
+  if (isInsideSheet && Platform.OS === 'android') {
+    return (
+      <GesturePressable
+        accessibilityLabel={props['aria-label']}
+        accessibilityState={{
+          disabled,
+          busy: props['aria-busy'],
+          checked: props['aria-checked'],
+          selected: props['aria-selected'],
+        }}
+        {...pressableProps}
+      />
+    );
+  }
+  return <Pressable {...pressableProps} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,7 +1,5 @@
 import Slider from '@react-native-community/slider';
-import {useMemo} from 'react';
 import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {MIN_TOUCH_SIZE} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import {clamp} from '../../domain/clamp';
@@ -18,6 +16,7 @@ type ValueSliderProps = {
   max: number;
   step: number;
   disabled?: boolean;
+  /** Not called for a change of `value`. */
   onChange(value: number): void;
 };
 
@@ -32,11 +31,6 @@ const ValueSlider = ({
   onChange,
 }: ValueSliderProps) => {
   const {colors, isDark} = useTheme();
-  // Keeps a sheet's pan gesture from cancelling a drag of the thumb.
-  const nativeGesture = useMemo(
-    () => Gesture.Native().disallowInterruption(true),
-    [],
-  );
 
   // The native sliders report 32-bit floats: 1.6 arrives as 1.600000023841858.
   const reportValue = (nextValue: number) =>
@@ -58,22 +52,20 @@ const ValueSlider = ({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={disabled ? undefined : handleAccessibilityAction}>
       <View aria-hidden>
-        <GestureDetector gesture={nativeGesture}>
-          <Slider
-            style={styles.slider}
-            value={value}
-            minimumValue={min}
-            maximumValue={max}
-            step={step}
-            disabled={disabled}
-            tapToSeek
-            thumbSize={24}
-            onValueChange={reportValue}
-            minimumTrackTintColor={colors.accent}
-            maximumTrackTintColor={colors.border}
-            thumbTintColor={isDark ? colors.text : colors.accent}
-          />
-        </GestureDetector>
+        <Slider
+          style={styles.slider}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          disabled={disabled}
+          tapToSeek
+          thumbSize={24}
+          onValueChange={reportValue}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={isDark ? colors.text : colors.accent}
+        />
       </View>
     </View>
   );

@@ -4,9 +4,8 @@ import {Keyboard} from 'react-native';
 import {brandColors} from '../../assets/colors/colors';
 import {useStoreDispatch} from '../../redux/hooks/storeHooks';
 import {openSheet} from '../../redux/slices/sheetSlice';
-import {useIsLargeText} from '../../context/useFontScale';
+import CurvedHeader from '../Reusable/CurvedHeader';
 import IconButton from '../Reusable/IconButton';
-import ScrollingHeader from '../Reusable/ScrollingHeader';
 import SegmentedControl from './SegmentedControl';
 
 const SEGMENTS = ['bookmarks', 'memos'] as const;
@@ -26,7 +25,6 @@ const SavedHeader = ({
 }: SavedHeaderProps) => {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
-  const isLargeText = useIsLargeText();
   const segments = SEGMENTS.map(value => {
     const name = t(`saved.segment.${value}`);
     const itemCount = itemCounts[value];
@@ -39,9 +37,9 @@ const SavedHeader = ({
   };
 
   return (
-    <ScrollingHeader
+    <CurvedHeader
       title={t('common.tabs.Saved')}
-      subtitle={isLargeText ? undefined : t('saved.subtitle')}
+      subtitle={t('saved.subtitle')}
       hasOverlappingCard={itemCounts[segment] > 0}
       accessory={
         itemCounts.bookmarks + itemCounts.memos > 0 && (
@@ -59,7 +57,7 @@ const SavedHeader = ({
         selectedValue={segment}
         onChange={onSegmentChange}
       />
-    </ScrollingHeader>
+    </CurvedHeader>
   );
 };
 

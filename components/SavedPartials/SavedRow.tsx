@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -42,6 +42,7 @@ const SavedRow = ({item}: SavedRowProps) => {
     if (isSwiping) {
       return;
     }
+    Keyboard.dismiss();
     if (isBookmark(item)) {
       navigation.navigate('BookmarkEditor', {bookmarkId: item.id});
     } else {

@@ -16,6 +16,8 @@ import SheetHeader from './SheetHeader';
 type SheetProps = {
   /** Shown with a close button. */
   title?: string;
+  /** Shown between the title and the close button. */
+  titleAccessory?: ReactNode;
   /** Stays in view above the scrolling children. */
   header?: ReactNode;
   /** Otherwise the sheet is as tall as its content. */
@@ -33,6 +35,7 @@ type SheetProps = {
 
 const Sheet = ({
   title,
+  titleAccessory,
   header,
   isFullHeight,
   hasClearBackdrop,
@@ -97,19 +100,20 @@ const Sheet = ({
           overlayStyle={
             hasClearBackdrop ? styles.clearBackdrop : styles.backdrop
           }
-          modalStyle={[
-            styles.sheet,
-            {
-              backgroundColor: colors.surface,
-              paddingBottom: Math.max(keyboardHeight, insets.bottom),
-            },
-          ]}
+          modalStyle={[styles.sheet, {backgroundColor: colors.surface}]}
+          // Modalize's KeyboardAvoidingView overwrites a paddingBottom in modalStyle.
+          childrenStyle={{
+            marginBottom: Math.max(keyboardHeight, insets.bottom),
+          }}
           scrollViewProps={{
             contentContainerStyle: styles.content,
             keyboardShouldPersistTaps: 'handled',
           }}
           HeaderComponent={
-            <SheetHeader title={title} onClose={requestClose}>
+            <SheetHeader
+              title={title}
+              accessory={titleAccessory}
+              onClose={requestClose}>
               {header}
             </SheetHeader>
           }

@@ -7,9 +7,19 @@ import {useTheme} from '../../context/ThemeContext';
 import AppText from '../Reusable/AppText';
 import IconButton from '../Reusable/IconButton';
 
-type SheetHeaderProps = {title?: string; onClose(): void; children?: ReactNode};
+type SheetHeaderProps = {
+  title?: string;
+  accessory?: ReactNode;
+  onClose(): void;
+  children?: ReactNode;
+};
 
-const SheetHeader = ({title, onClose, children}: SheetHeaderProps) => {
+const SheetHeader = ({
+  title,
+  accessory,
+  onClose,
+  children,
+}: SheetHeaderProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
 
@@ -17,9 +27,14 @@ const SheetHeader = ({title, onClose, children}: SheetHeaderProps) => {
     <View style={styles.header}>
       {title !== undefined && (
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={styles.title}>
             {title}
           </AppText>
+          {accessory}
           <IconButton
             icon={CloseIcon}
             label={t('common.close')}
@@ -40,12 +55,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     gap: 6,
   },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginRight: -10,
-  },
+  titleRow: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
+  title: {flex: 1},
 });
 
 export default SheetHeader;

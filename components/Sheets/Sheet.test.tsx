@@ -1,0 +1,43 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {ORIGIN} from '../../test/builders';
+import {getBottomClearance, showKeyboard} from '../../test/keyboard';
+import {renderSheet} from '../../test/renderWithItems';
+
+beforeAll(() => jest.useFakeTimers());
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+/** Android calls the most recent listener first. */
+const pressBackButton = () =>
+  act(async () => addBackListener.mock.lastCall[1]());
+
+const renderMemoSheet = () =>
+  renderSheet({kind: 'memo', origin: ORIGIN, headingDeg: 0});
+
+test('keeps its content above the keyboard', async () => {
+  await renderMemoSheet();
+
+  await showKeyboard(336);
+
+  expect(
+    getBottomClearance(screen.getByRole('button', {name: 'Save memo'})),
+  ).toBe(336);
+});
+
+test('closes on the back button', async () => {
+  const {store} = await renderMemoSheet();
+
+  await pressBackButton();
+
+  expect(store.getState().sheet.isOpen).toBe(false);
+});
+
+test('asks on the back button when text was typed after it opened', async () => {
+  await renderMemoSheet();
+  fireEvent.changeText(screen.getByLabelText('Memo text'), 'Gate code 12');
+
+  await pressBackButton();
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
