@@ -1,9 +1,7 @@
-import type {LoadedTile} from '../../models/cachedTile';
 import {DAY_MS} from '../durations';
 
 export const CACHE_LIFETIME_DAYS = 30;
 const REFRESH_AGE_MS = 7 * DAY_MS;
-const PROVISIONAL_REFRESH_AGE_MS = 60 * 60 * 1000;
 
 /** ISO 8601 timestamps. */
 type Lifetime = {fetchedAt: string; expiresAt: string};
@@ -17,12 +15,8 @@ export const isExpired = ({expiresAt}: Lifetime, nowMs: number): boolean =>
   nowMs >= Date.parse(expiresAt);
 
 /** True when the tile is due for a background refresh. */
-export const isStale = (
-  {fetchedAt, isProvisional}: LoadedTile,
-  nowMs: number,
-): boolean => {
+export const isStale = ({fetchedAt}: Lifetime, nowMs: number): boolean => {
   const ageMs = nowMs - Date.parse(fetchedAt);
-  const maxAgeMs = isProvisional ? PROVISIONAL_REFRESH_AGE_MS : REFRESH_AGE_MS;
   // A negative age means that the clock was changed, so the real age is unknown.
-  return ageMs < 0 || ageMs > maxAgeMs;
+  return ageMs < 0 || ageMs > REFRESH_AGE_MS;
 };

@@ -62,6 +62,29 @@ test.each([
   },
 );
 
+describe('in Japan', () => {
+  const tileKeys = ['16/58213/25806'];
+
+  test('fails while the shared cache is down', async () => {
+    const services = startTileServices();
+    services.sharedCache.mockReturnValue(503);
+
+    await expect(downloadArea(services, 1, {tileKeys})).rejects.toHaveProperty(
+      'reason',
+      'serverError',
+    );
+  });
+
+  test('saves a tile that the shared cache does not cover', async () => {
+    const services = startTileServices();
+    services.sharedCache.mockReturnValue(404);
+
+    await downloadArea(services, 1, {tileKeys});
+
+    expect(await loadAreas(services)).toMatchObject([{tileKeys}]);
+  });
+});
+
 describe('after one tile has failed', () => {
   let services;
 

@@ -1,4 +1,6 @@
 import uuid from 'react-native-uuid';
+import {getCountryCode} from '../../domain/address/countryLookup';
+import {getTileBounds} from '../../domain/geo/tiles';
 import {getAreaName} from '../../domain/offline/areaName';
 import {MAX_OVERPASS_TILE_COUNT} from '../../domain/offline/areaPlan';
 import {getDensestTileKeys} from '../../domain/offline/areaSummary';
@@ -45,6 +47,16 @@ const assertWithinOverpassLimit = (incompleteTiles: IncompleteTile[]) => {
         `More than ${MAX_OVERPASS_TILE_COUNT} tiles need Overpass`,
       )
     );
+  }
+};
+
+/** Most Japanese numbers come from the survey, which only the shared cache has. */
+const assertNoSurveyDataMissing = (incompleteTiles: IncompleteTile[]) => {
+  for (const {tileKey, sharedCacheError} of incompleteTiles) {
+    const {north: lat, west: lng} = getTileBounds(tileKey);
+    if (sharedCacheError && getCountryCode({lat, lng}) === 'JP') {
+      throw sharedCacheError;
+    }
   }
 };
 
@@ -97,6 +109,7 @@ export const createAreaDownloader = ({
         ...(await tileDownloader.downloadFromSharedCache(batch, signal)),
       );
       assertWithinOverpassLimit(incompleteTiles);
+      assertNoSurveyDataMissing(incompleteTiles);
       const incompleteKeys = incompleteTiles.map(({tileKey}) => tileKey);
       await assertStored(batch.filter(key => !incompleteKeys.includes(key)));
       reportProgress(false);

@@ -18,17 +18,25 @@ export const createDownloadScheduler = (
   let requiredKeys: string[] = [];
   /** Tiles that are not requested again before the next retry. */
   let attemptedKeys: string[] = [];
+  /** Set only with the list, so that a cleared cache stays empty while the user is stationary. */
+  let clearedKeys: string[] = [];
   let download: {tileKeys: string[]; controller: AbortController} | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isRequired = (tileKey: string) => requiredKeys.includes(tileKey);
+
+  const needsDownload = (tileKey: string) =>
+    !tileRepository.isFresh(tileKey) || clearedKeys.includes(tileKey);
+
+  const isProvisional = (tileKey: string) =>
+    tileRepository.getLoadedTile(tileKey)?.isProvisional;
 
   /** The user's own tile goes alone, so that its labels do not wait for the others. */
   const selectBatch = (): string[] => {
     const tileKeys = requiredKeys.filter(
       tileKey =>
         !attemptedKeys.includes(tileKey) &&
-        tileRepository.needsDownload(tileKey),
+        (needsDownload(tileKey) || isProvisional(tileKey)),
     );
     return tileKeys[0] === requiredKeys[0] ? tileKeys.slice(0, 1) : tileKeys;
   };
@@ -43,7 +51,15 @@ export const createDownloadScheduler = (
         tileKeys,
         signal,
       );
-      await tileDownloader.completeFromOverpass(incompleteTiles, signal);
+      // A provisional tile already has Overpass's data, and waits only for the shared cache.
+      await tileDownloader.completeFromOverpass(
+        incompleteTiles.filter(
+          ({tileKey, sharedCacheError}) =>
+            !sharedCacheError || needsDownload(tileKey),
+        ),
+        signal,
+      );
+      clearedKeys = clearedKeys.filter(tileKey => !tileKeys.includes(tileKey));
     } catch {
       hasFailed = !signal.aborted;
     }
@@ -96,6 +112,7 @@ export const createDownloadScheduler = (
     /** `tileKeys` starts with the user's own tile. An empty list starts no more downloads. */
     setRequiredTiles: (tileKeys: string[]) => {
       requiredKeys = tileKeys;
+      clearedKeys = tileKeys.filter(tileRepository.isCleared);
       attemptedKeys = attemptedKeys.filter(isRequired);
       failedTileKeys.setValue(failedTileKeys.getValue().filter(isRequired));
       if (tileKeys.length === 0) {

@@ -15,7 +15,6 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
   const tiles = new Map<string, LoadedTile>();
   const pendingReads = new Map<string, Promise<LoadedTile | null>>();
   const retainers = new Set<{tileKeys: string[]}>();
-  /** Tiles in memory whose rows the user has removed. */
   const clearedTiles = new WeakSet<LoadedTile>();
   const revision = createObservable(0);
 
@@ -59,14 +58,20 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
     /** Null when the tile is not in memory or has expired. */
     getLoadedTile,
 
-    needsDownload: (tileKey: string): boolean => {
+    /** True when the tile is in memory, has OpenStreetMap data and is not due for a refresh. */
+    isFresh: (tileKey: string): boolean => {
       const loadedTile = getLoadedTile(tileKey);
       return (
-        !loadedTile ||
-        clearedTiles.has(loadedTile) ||
-        !hasOsmData(loadedTile.tile) ||
-        isStale(loadedTile, clock.getTimeMs())
+        loadedTile !== null &&
+        hasOsmData(loadedTile.tile) &&
+        !isStale(loadedTile, clock.getTimeMs())
       );
+    },
+
+    /** True when the user has removed the rows of a tile that is still in memory. */
+    isCleared: (tileKey: string): boolean => {
+      const loadedTile = getLoadedTile(tileKey);
+      return loadedTile !== null && clearedTiles.has(loadedTile);
     },
 
     /** Those of `tileKeys` that are in memory. */
@@ -101,7 +106,7 @@ export const createTileRepository = (tileCache: TileCache, clock: Clock) => {
       await Promise.allSettled(loadedTiles.map(tileCache.writeTile));
     },
 
-    /** As in TileCache. A removed tile that is in use stays in memory, and needs a download. */
+    /** As in TileCache. A removed tile that is in use stays in memory. */
     removeUnpinnedTiles: async (tileKeys?: string[]): Promise<void> => {
       await tileCache.removeUnpinnedTiles(tileKeys);
       const index = await tileCache.loadIndex();
