@@ -1,4 +1,4 @@
-import {Dimensions} from 'react-native';
+import {Appearance, Dimensions} from 'react-native';
 import {nativeModules} from '../../test/native/nativeModules';
 import {systemSettings} from './systemSettings';
 
@@ -20,3 +20,17 @@ test('notifies a subscriber of a new font scale', () => {
 
   expect(fontScales).toEqual([1.3]);
 });
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])(
+  'applies appearance %s as colour scheme %s',
+  (appearance, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    systemSettings.setAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
+  },
+);

@@ -1,4 +1,4 @@
-import {Dimensions} from 'react-native';
+import {Appearance, Dimensions} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import type {SystemSettings} from '../interfaces/services';
 
@@ -11,4 +11,8 @@ export const systemSettings: SystemSettings = {
       return () => subscription.remove();
     },
   },
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
 };

@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import type {ComponentType} from 'react';
+import type {Settings} from '../../models/settings';
 import type {Observable} from '../../utils/observable';
 import type {AppConfig} from './appConfig';
 import type {ArCamera} from './arCamera';
@@ -24,6 +25,8 @@ export type SystemSettings = {
   getLanguageTags(): string[];
   /** The system's text size multiplier. */
   fontScale: Observable<number>;
+  /** Applies the app's appearance to native views: the keyboard, pickers and system bars. */
+  setAppearance(appearance: Settings['appearance']): void;
 };
 
 /** Everything outside the app. The entry point passes it to `App`. */

@@ -51,6 +51,7 @@ export const createFakeServices = (
     systemSettings: {
       getLanguageTags: () => ['en-GB'],
       fontScale: createObservable(1),
+      setAppearance: jest.fn(),
     },
     ...overrides,
   };
