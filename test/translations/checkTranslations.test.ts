@@ -1,5 +1,4 @@
 import {
-  extractKeyPatterns,
   findMissingKeys,
   findPlaceholderMismatches,
   findUnusedKeys,
@@ -53,21 +52,15 @@ describe('findPlaceholderMismatches', () => {
 });
 
 describe('findUnusedKeys', () => {
-  test.each([
-    ["t('common.tabs.Map')", []],
-    ['t(`common.tabs.${name}`)', []],
-    ['t(`common.${name}`)', ['common.tabs.Map']],
-    ["// t('common.tabs.Map')", ['common.tabs.Map']],
-  ])('for the source %s reports %j', (source, expected) => {
-    expect(
-      findUnusedKeys(
-        {common: {tabs: {Map: 'Map'}}},
-        extractKeyPatterns(source),
-      ),
-    ).toEqual(expected);
+  test('reports a key that the source lacks', () => {
+    const english = {tabs: {map: 'Map', saved: 'Saved'}};
+
+    expect(findUnusedKeys(english, new Set(['tabs.map']))).toEqual([
+      'tabs.saved',
+    ]);
   });
 
   test('matches plural forms by their base key', () => {
-    expect(findUnusedKeys({trial: PLURAL_TEXTS}, ['trial.days'])).toEqual([]);
+    expect(findUnusedKeys(PLURAL_TEXTS, new Set(['days']))).toEqual([]);
   });
 });

@@ -1,5 +1,3 @@
-import ts from 'typescript';
-
 type Resource = {[name: string]: string | Resource};
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -62,45 +60,10 @@ export const findPlaceholderMismatches = (
     .map(([key]) => key);
 };
 
-/** The string literals and templates of `source` that look like keys. `*` is a substitution. */
-export const extractKeyPatterns = (
-  source: string,
-  fileName = 'source.tsx',
-): string[] => {
-  const texts: string[] = [];
-  const visitNode = (node: ts.Node) => {
-    if (ts.isStringLiteralLike(node)) {
-      texts.push(node.text);
-    } else if (ts.isTemplateExpression(node)) {
-      const parts = [
-        node.head,
-        ...node.templateSpans.map(span => span.literal),
-      ];
-      texts.push(parts.map(part => part.text).join('*'));
-    }
-    ts.forEachChild(node, visitNode);
-  };
-  visitNode(ts.createSourceFile(fileName, source, ts.ScriptTarget.Latest));
-  return texts.filter(text => /^\w+\.[\w.*]+$/.test(text));
-};
-
-/** A substitution matches within one segment of a key. */
 export const findUnusedKeys = (
   resource: Resource,
-  keyPatterns: string[],
-): string[] => {
-  const expressions = keyPatterns.map(
-    pattern =>
-      new RegExp(
-        `^${pattern.replaceAll('.', '\\.').replaceAll('*', '[^.]+')}$`,
-      ),
-  );
-  return flattenResource(resource)
+  sourceStrings: Set<string>,
+): string[] =>
+  flattenResource(resource)
     .map(([key]) => key)
-    .filter(
-      key =>
-        !expressions.some(expression =>
-          expression.test(key.replace(PLURAL_SUFFIX, '')),
-        ),
-    );
-};
+    .filter(key => !sourceStrings.has(key.replace(PLURAL_SUFFIX, '')));
