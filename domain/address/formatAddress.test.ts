@@ -23,6 +23,20 @@ test.each([
   },
 );
 
+test.each([
+  ['Easton', '17 Linden Street, Easton, Bristol'],
+  ['Bristol', '17 Linden Street, Bristol'],
+])('writes the British suburb %s once', (suburb, expected) => {
+  const parts = {
+    houseNumber: '17',
+    street: 'Linden Street',
+    suburb,
+    city: 'Bristol',
+  };
+
+  expect(formatAddress(parts, 'GB').fullAddress).toBe(expected);
+});
+
 test('abbreviates a US state', () => {
   const parts = {
     houseNumber: '17400',

@@ -12,6 +12,9 @@ const PLACEHOLDER_PATTERN = /[\uE000\uE001]/;
 
 const MAX_CACHED_LAYOUTS = 2000;
 
+/** Royal Mail's template prints the locality line from `quarter` and ignores `suburb`. */
+const ROYAL_MAIL_COUNTRY_CODES = ['GB', 'GG', 'IM', 'JE'];
+
 /** The text around the number and the street, which a whole locality shares. */
 type AddressLayout = {
   prefix: string;
@@ -34,11 +37,14 @@ const getLayout = (
   if (cachedLayout) {
     return cachedLayout;
   }
+  const suburbKey = ROYAL_MAIL_COUNTRY_CODES.includes(countryCode ?? '')
+    ? 'quarter'
+    : 'suburb';
   // The library prints an undefined component as "undefined".
   const components = Object.entries({
     houseNumber: NUMBER_PLACEHOLDER,
     road: STREET_PLACEHOLDER,
-    suburb,
+    [suburbKey]: suburb,
     city,
     state,
     postcode,

@@ -51,6 +51,12 @@ const matchStreet = (tokens: string[], {words}: IndexedStreet): StreetMatch => {
   return {tokenScores, nameTokenIndexes, hasType};
 };
 
+/** The token with the one before it, and with the one after it. */
+const listTokenPairs = (tokens: string[], index: number): string[][] =>
+  [tokens.slice(index - 1, index + 1), tokens.slice(index, index + 2)].filter(
+    pair => pair.length === 2,
+  );
+
 /**
  * The texts whose presence in an address makes a token part of its locality. A
  * short token needs a neighbour, so that `5` and `6a` do not match BS5 6AB.
@@ -63,9 +69,13 @@ const listLocalityPatterns = (tokens: string[], index: number): string[] => {
   if (token.length >= (isDigitToken(token) ? 5 : 3)) {
     return [` ${token}`];
   }
-  return [tokens.slice(index - 1, index + 1), tokens.slice(index, index + 2)]
-    .filter(pair => pair.length === 2)
-    .map(pair => ` ${pair.join(' ')} `);
+  const pairs = listTokenPairs(tokens, index).map(
+    pair => ` ${pair.join(' ')} `,
+  );
+  // The last token of `BS5 6A` is still being typed.
+  return index >= 2 && index === tokens.length - 1
+    ? [...pairs, ` ${tokens.slice(-3).join(' ')}`]
+    : pairs;
 };
 
 /** Matches `tokens` against each street once, and returns the function that adds a context's locality. */
@@ -79,6 +89,15 @@ export const createContextMatcher = (
   const patterns = tokens.map((_, index) =>
     listLocalityPatterns(tokens, index),
   );
+  // `Easton Road` does not match every road in Easton.
+  const unnamedStreetPatterns = patterns.map((tokenPatterns, index) => {
+    const pairs = listTokenPairs(tokens, index).filter(pair =>
+      pair.some(token => STREET_TYPES.has(token)),
+    );
+    return pairs.length > 0
+      ? pairs.map(pair => ` ${pair.join(' ')}`)
+      : tokenPatterns;
+  });
   // The B of postcode B1846 is not the initial of a street.
   const isPostcodeLetter = tokens.map((token, index) =>
     /^[a-z] \d{4}$/.test(`${token} ${tokens[index + 1]}`),
@@ -86,11 +105,13 @@ export const createContextMatcher = (
   return (context: IndexedContext): StreetMatch => {
     const {tokenScores, nameTokenIndexes, hasType} =
       streetMatches[context.street.index];
+    const isStreetNamed = nameTokenIndexes.some(indexes => indexes.length > 0);
+    const contextPatterns = isStreetNamed ? patterns : unnamedStreetPatterns;
     const isInContext = (pattern: string) => context.text.includes(pattern);
     return {
       tokenScores: tokenScores.map((score, index) =>
         (score === TOKEN_SCORES.unmatched || isPostcodeLetter[index]) &&
-        patterns[index].some(isInContext)
+        contextPatterns[index].some(isInContext)
           ? TOKEN_SCORES.locality
           : score,
       ),

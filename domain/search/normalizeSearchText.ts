@@ -41,3 +41,7 @@ export const tokenizeSearchText = (text: string): string[] =>
 /** The tokens joined by single spaces. Apply it to both the query and the searched text. */
 export const normalizeSearchText = (text: string): string =>
   tokenizeSearchText(text).join(' ');
+
+/** `bs 5 6 ab` becomes `bs 56 ab`, which is how the postcode normalises when typed without its space. */
+export const joinAdjacentNumbers = (normalizedText: string): string =>
+  normalizedText.replace(/(\d) (?=\d)/g, '$1');

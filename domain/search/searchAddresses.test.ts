@@ -114,12 +114,26 @@ describe('typed and pasted queries', () => {
     '31 Elm Street',
     '31 Linden Road',
     '31 Linden Park',
+    '31 Bristol Street',
+    'Calle Bristol 44',
     'Plaza Juan Rejón 44',
     '31b Linden Street',
     '6a',
     '99 Linden Street, Bristol BS5 6AB',
   ])('"%s" matches no other address', query => {
     expect(runSearch(query, addresses).matches).toBeUndefined();
+  });
+
+  test('finds a house name that ends in a street type', () => {
+    const parts = {
+      houseNumber: '9',
+      houseName: 'Rose Court',
+      street: 'Oak Road',
+    };
+
+    expect(runSearch('rose court', [formatAddress(parts, 'GB')])).toEqual({
+      matches: ['9 Oak Road'],
+    });
   });
 
   test('lists a group of units once', () => {
@@ -140,6 +154,32 @@ describe('typed and pasted queries', () => {
         expect(new Set(titles).size).toBe(titles.length);
       }),
     );
+  });
+});
+
+describe('postcodes', () => {
+  const addresses = [
+    formatAddress(
+      {houseNumber: '31', street: 'Oak Road', postcode: 'BS5 7AB'},
+      'GB',
+    ),
+    buildAddress('31'),
+    formatAddress(
+      {houseNumber: '5-3', quarter: '八重洲', postcode: '103-0028'},
+      'JP',
+    ),
+  ];
+
+  test.each([
+    ['31 BS5 6AB', '31 Linden Street'],
+    ['31 bs56ab', '31 Linden Street'],
+    ['BS56AB 31', '31 Linden Street'],
+    ['BS56AB', '31 Linden Street'],
+    ['31 BS5 6A', '31 Linden Street'],
+    ['bs56a', '31 Linden Street'],
+    ['1030028', '八重洲5-3'],
+  ])('%s finds only %s', (query, expected) => {
+    expect(runSearch(query, addresses)).toEqual({matches: [expected]});
   });
 });
 
@@ -191,6 +231,17 @@ describe('Japan', () => {
       });
     },
   );
+
+  test('ranks an address without a town by its distance', () => {
+    const towns = ['八重洲三丁目', undefined, '京橋一丁目'];
+
+    expect(
+      runSearch(
+        '5-3',
+        towns.map(town => buildJapaneseAddress(town, '5-3')),
+      ),
+    ).toEqual({matches: ['八重洲三丁目5-3', '5-3', '京橋一丁目5-3']});
+  });
 
   test('offers the same block first for a missing number', () => {
     expect(runSearch('八重洲3-5-9', addresses)).toEqual({

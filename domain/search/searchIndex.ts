@@ -9,7 +9,11 @@ import {
 import {splitAround} from '../address/splitAround';
 import {toLocalPoint, type LocalPoint} from '../geo/localFrame';
 import type {Scene} from '../scene/buildScene';
-import {normalizeSearchText, tokenizeSearchText} from './normalizeSearchText';
+import {
+  joinAdjacentNumbers,
+  normalizeSearchText,
+  tokenizeSearchText,
+} from './normalizeSearchText';
 
 export type IndexedNumber = {index: number; text: string; tokens: string[]};
 
@@ -20,7 +24,7 @@ export type IndexedStreet = {
   isBeforeNumber: boolean;
 };
 
-/** Everything in an address but the number. `text` is normalised, with a space at each end. */
+/** Everything in an address but the number. `text` is normalised, and each token is enclosed in spaces. */
 export type IndexedContext = {
   street: IndexedStreet;
   text: string;
@@ -73,6 +77,11 @@ const listImpliedNumbers = ({
 const removeNumber = (text: string, numberText: string): string =>
   splitAround(text, numberText)?.join(' ') ?? text;
 
+const createContextText = (text: string): string => {
+  const normalizedText = normalizeSearchText(text);
+  return ` ${normalizedText} \n ${joinAdjacentNumbers(normalizedText)} `;
+};
+
 export const buildSearchIndex = ({points, frame}: Scene): SearchIndex => {
   const numbers = createPool<IndexedNumber>();
   const streets = createPool<IndexedStreet>();
@@ -111,7 +120,7 @@ export const buildSearchIndex = ({points, frame}: Scene): SearchIndex => {
       contexts.itemsByKey.get(key) ??
       contexts.addItem(key, {
         street: getStreet(getAddressTitle(point), numberText),
-        text: ` ${normalizeSearchText(key)} `,
+        text: createContextText(key),
         entries: [],
       })
     );
