@@ -5,7 +5,7 @@ import type {Tile} from '../../models/tile';
 
 const CACHE_CONTROL = 'public, max-age=0, must-revalidate';
 
-export const sendJson = (
+const sendJson = (
   response: ServerResponse,
   status: number,
   body: unknown,
