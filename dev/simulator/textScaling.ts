@@ -1,4 +1,4 @@
-import {typography} from '../../assets/tokens';
+import {getLineWidthRatio, typography} from '../../assets/tokens';
 import {observeSimulator} from './simulator';
 
 type Font = (typeof typography)[keyof typeof typography];
@@ -13,7 +13,7 @@ const MAX_SCALES_BY_TEST_ID = {
 
 const createScalingRule = (selector: string, font: Font) => `
   ${selector}:not([data-testid="number-plate"] *) {
-    --max-scale: ${font.maxScale || 'infinity'};
+    --max-scale: calc(${font.maxScale} * var(--line-width-ratio));
     --scale: min(var(--font-scale), var(--max-scale));
     font-size: calc(${font.fontSize}px * var(--scale)) !important;
     line-height: calc(${font.lineHeight}px * var(--scale)) !important;
@@ -37,9 +37,13 @@ export const installTextScaling = (): void => {
   const style = document.head.appendChild(document.createElement('style'));
   const updateStyle = () => {
     const scale = fontScale.getValue();
-    style.textContent =
-      scale === 1 ? '' : `:root { --font-scale: ${scale}; } ${rules}`;
+    const variables = `:root {
+      --font-scale: ${scale};
+      --line-width-ratio: ${getLineWidthRatio(window.innerWidth)};
+    }`;
+    style.textContent = scale === 1 ? '' : variables + rules;
   };
   updateStyle();
   fontScale.subscribe(updateStyle);
+  window.addEventListener('resize', updateStyle);
 };

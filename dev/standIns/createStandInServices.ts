@@ -12,6 +12,13 @@ import {permissions} from './permissions';
 import {photoLibrary, sharing} from './sharing';
 import {database, storage} from './storage';
 
+const systemSettings = {
+  getLanguageTags: () => [simulator.getValue().languageTag],
+  fontScale: observeSimulator(state => state.fontScale),
+  // The preview has no system keyboard or dialog to theme.
+  setAppearance: () => {},
+};
+
 /** Has no MapSurface, so the app draws its own outline map. */
 export const createStandInServices = (): Services => ({
   billing: createFakeBilling(
@@ -48,8 +55,5 @@ export const createStandInServices = (): Services => ({
   photoLibrary,
   sharing,
   storage,
-  systemSettings: {
-    getLanguageTags: () => [simulator.getValue().languageTag],
-    fontScale: observeSimulator(state => state.fontScale),
-  },
+  systemSettings,
 });

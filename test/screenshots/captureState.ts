@@ -9,6 +9,8 @@ const OUTPUT_DIRECTORY = join(__dirname, '../../build/screenshots');
 
 type StateFixtures = {app: AppDriver; page: Page; allowedErrors: RegExp[]};
 
+type StateOptions = {isKeyboardOpen?: boolean};
+
 /** Runs in the page. Once a state is reached, no long timer may dismiss its toast or end its wait. */
 const installTimerSuppression = () => {
   const MIN_SUPPRESSED_DELAY_MS = 1000;
@@ -43,10 +45,11 @@ const applyVariant = async (
   app: AppDriver,
   page: Page,
   {languageTag, colorScheme, phoneSize, fontScale}: Variant,
+  options: StateOptions,
 ) => {
   const previousState = await app.getSimulator();
   await page.emulateMedia({colorScheme});
-  await app.setPhoneSize(phoneSize);
+  await app.setPhoneSize(phoneSize, options);
   await app.setSimulator({languageTag, fontScale});
   if (languageTag !== previousState.languageTag) {
     // The app reads the device language when it returns to the foreground.
@@ -63,13 +66,14 @@ const applyVariant = async (
 export const captureState = (
   name: string,
   reachState: (fixtures: StateFixtures) => Promise<void>,
+  options: StateOptions = {},
 ) =>
   test(name, async ({app, page, allowedErrors}) => {
     await page.addInitScript(installTimerSuppression);
     await reachState({app, page, allowedErrors});
     await page.evaluate(() => (window.isStateReached = true));
     for (const variant of selectVariants()) {
-      await applyVariant(app, page, variant);
+      await applyVariant(app, page, variant, options);
       await page.screenshot({
         path: join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`),
       });

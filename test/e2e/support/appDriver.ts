@@ -4,11 +4,11 @@ import {DAY_MS} from '../../../domain/durations';
 import type {Settings} from '../../../models/settings';
 import {buildReturningUserRows} from '../../returningUser';
 
-/** Screen sizes and safe-area insets of three iPhones, in dp. */
+/** Screen sizes, safe-area insets and keyboard heights of three iPhones, in dp. */
 const PHONES = {
-  small: {width: 320, height: 568, top: 20, bottom: 0},
-  medium: {width: 390, height: 844, top: 47, bottom: 34},
-  large: {width: 430, height: 932, top: 59, bottom: 34},
+  small: {width: 320, height: 568, top: 20, bottom: 0, keyboardHeight: 260},
+  medium: {width: 390, height: 844, top: 47, bottom: 34, keyboardHeight: 336},
+  large: {width: 430, height: 932, top: 59, bottom: 34, keyboardHeight: 346},
 };
 
 type PhoneSize = keyof typeof PHONES;
@@ -96,10 +96,16 @@ export const createAppDriver = (page: Page, session: CDPSession) => {
         const {database} = window.testHooks;
         return database.getMany(await database.getAllKeys());
       }),
-    setPhoneSize: async (size: PhoneSize) => {
-      const {width, height, ...insets} = PHONES[size];
-      await page.setViewportSize({width, height});
-      await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    /** With `isKeyboardOpen`, the viewport is the part of the screen above the keyboard. */
+    setPhoneSize: async (size: PhoneSize, {isKeyboardOpen = false} = {}) => {
+      const {width, height, top, bottom, keyboardHeight} = PHONES[size];
+      await page.setViewportSize({
+        width,
+        height: isKeyboardOpen ? height - keyboardHeight : height,
+      });
+      await session.send('Emulation.setSafeAreaInsetsOverride', {
+        insets: {top, bottom: isKeyboardOpen ? 0 : bottom},
+      });
     },
   };
 };
