@@ -9,6 +9,7 @@ import CreditsScreen from '../screens/CreditsScreen';
 import MemoEditorScreen from '../screens/MemoEditorScreen';
 import OfflineAreasScreen from '../screens/OfflineAreasScreen';
 import PaywallScreen from '../screens/PaywallScreen';
+import PermissionsScreen from '../screens/PermissionsScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import type {RootStackParamList} from './routes';
 import TabNavigator from './TabNavigator';
@@ -55,7 +56,10 @@ const RootNavigator = () => {
               <Stack.Screen name="Credits" component={CreditsScreen} />
             </>
           ) : (
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <>
+              <Stack.Screen name="Welcome" component={WelcomeScreen} />
+              <Stack.Screen name="Permissions" component={PermissionsScreen} />
+            </>
           )}
         </Stack.Navigator>
       </View>

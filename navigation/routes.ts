@@ -9,6 +9,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
+  Permissions: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Paywall: undefined;
   BookmarkEditor: {bookmarkId: string; focusesNote?: boolean};

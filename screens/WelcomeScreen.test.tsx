@@ -16,14 +16,6 @@ const scrollToPosition = pagePosition =>
     nativeEvent: {contentOffset: {x: pagePosition * PAGE_WIDTH}},
   });
 
-const renderPermissionsStep = async () => {
-  const {services, store} = await renderWelcome();
-  await pressButton('Next');
-  await pressButton('Next');
-  await pressButton('Next');
-  return {permissions: services.permissions, store};
-};
-
 test('a swipe shows the next page', async () => {
   await renderWelcome();
 
@@ -43,33 +35,11 @@ test('two quick presses of Next advance two pages', async () => {
   expect(screen.getByRole('heading')).toHaveTextContent(/for 30 days/);
 });
 
-test('explains the permissions before it shows a prompt', async () => {
-  const {permissions} = await renderPermissionsStep();
+test('Next on the last page opens the permissions screen', async () => {
+  const {navigation} = await renderWelcome();
+  scrollToPosition(2);
 
-  expect(screen.getByText('Precise location')).toBeOnTheScreen();
-  expect(permissions.requestCamera).not.toHaveBeenCalled();
-});
+  await pressButton('Next');
 
-test('shows one prompt at a time, also after a double tap', async () => {
-  const {permissions} = await renderPermissionsStep();
-  permissions.requestCamera.mockReturnValue(new Promise(() => {}));
-
-  await pressButton('Continue');
-  await pressButton('Continue');
-
-  expect(permissions.requestCamera).toHaveBeenCalledTimes(1);
-  expect(permissions.requestLocation).not.toHaveBeenCalled();
-});
-
-test('completes when one prompt fails and the other is refused', async () => {
-  const {permissions, store} = await renderPermissionsStep();
-  permissions.requestCamera.mockRejectedValue(new Error('No activity'));
-  permissions.requestLocation.mockResolvedValue('denied');
-
-  await pressButton('Continue');
-
-  expect(store.getState()).toMatchObject({
-    launch: {isWelcomeComplete: true},
-    permissions: {camera: 'blocked', location: 'denied'},
-  });
+  expect(navigation.navigate).toHaveBeenCalledWith('Permissions');
 });

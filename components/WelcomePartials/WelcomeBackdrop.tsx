@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -36,7 +36,7 @@ const WelcomeBackdrop = ({
   skyHeight,
   pagePosition,
 }: WelcomeBackdropProps) => {
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const insets = useSafeAreaInsets();
   const parallaxStep = useReducedMotion() ? 0 : width * PARALLAX_RATIO;
   const parallaxStyle = useAnimatedStyle(() => ({
@@ -47,6 +47,7 @@ const WelcomeBackdrop = ({
 
   return (
     <View aria-hidden style={styles.backdrop}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <View style={[styles.gradient, {top: edgeY}]}>
         <CurvedBackground />
       </View>

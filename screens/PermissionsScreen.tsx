@@ -2,22 +2,22 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
+import PermissionReasons from '../components/WelcomePartials/PermissionReasons';
+import PermissionsIllustration from '../components/WelcomePartials/PermissionsIllustration';
+import {useWelcomeLayout} from '../components/WelcomePartials/useWelcomeLayout';
+import WelcomeBackdrop from '../components/WelcomePartials/WelcomeBackdrop';
+import WelcomeFooter from '../components/WelcomePartials/WelcomeFooter';
+import WelcomePage from '../components/WelcomePartials/WelcomePage';
 import {
   requestCameraPermission,
   requestLocationPermission,
-} from '../../redux/actions/permissionActions';
-import {useStoreDispatch} from '../../redux/hooks/storeHooks';
-import {completeWelcome} from '../../redux/slices/launchSlice';
-import {useAnnouncement} from '../../utils/useAnnouncement';
-import PermissionReasons from './PermissionReasons';
-import PermissionsIllustration from './PermissionsIllustration';
-import {useWelcomeLayout} from './useWelcomeLayout';
-import WelcomeBackdrop from './WelcomeBackdrop';
-import WelcomeFooter from './WelcomeFooter';
-import WelcomePage from './WelcomePage';
+} from '../redux/actions/permissionActions';
+import {useStoreDispatch} from '../redux/hooks/storeHooks';
+import {completeWelcome} from '../redux/slices/launchSlice';
+import {useAnnouncement} from '../utils/useAnnouncement';
 
 /** Explains both permissions and shows their prompts. Any answer completes Welcome. */
-const PermissionsStep = () => {
+const PermissionsScreen = () => {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const layout = useWelcomeLayout();
@@ -55,4 +55,4 @@ const PermissionsStep = () => {
 
 const styles = StyleSheet.create({pageArea: {flex: 1, flexDirection: 'row'}});
 
-export default PermissionsStep;
+export default PermissionsScreen;
