@@ -12,6 +12,7 @@ const SESSION_EVENTS = ['Error', 'InterruptionStarted', 'InterruptionEnded'];
 export const nativeCamera = {
   devices: [],
   sessions: [],
+  configurationError: null,
   /** Of the latest render of the native preview view. */
   previewProps: null,
   /** The worklets that the camera threads call. */
@@ -31,6 +32,9 @@ const createSession = () => {
     connection: null,
     listeners: {},
     configure: async ([connection]) => {
+      if (connection && nativeCamera.configurationError) {
+        throw nativeCamera.configurationError;
+      }
       session.connection = connection;
       return [{setTorchMode: nativeCamera.setTorchMode, dispose: jest.fn()}];
     },
@@ -125,5 +129,6 @@ export const setCameraDevices = devices => {
 beforeEach(() => {
   setCameraDevices([WIDE_CAMERA]);
   nativeCamera.sessions = [];
+  nativeCamera.configurationError = null;
   nativeCamera.setTorchMode.mockReset().mockResolvedValue(undefined);
 });

@@ -32,6 +32,7 @@ const AndroidCameraPreview = ({
   }
   return (
     <CameraSession
+      key={session.restartCount}
       cameraRef={cameraRef}
       session={session}
       device={cameras.standard}

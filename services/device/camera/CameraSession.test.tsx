@@ -3,6 +3,7 @@ import {
   setCameraDevices,
 } from '../../../test/native/nativeCamera';
 import {
+  advanceTime,
   emitSessionEvent,
   failAndRestartSession,
   getSession,
@@ -71,6 +72,19 @@ describe.each([
       true,
     ]);
     expect(getState().status).toBe('running');
+  });
+
+  test('is replaced after 2, 4 and 8 s while it cannot be configured', async () => {
+    nativeCamera.configurationError = new Error('Camera is disabled');
+    await renderPreview(Preview);
+    const sessionCounts = [];
+
+    for (let timeMs = 0; timeMs < 14_000; timeMs += 2000) {
+      await advanceTime(2000);
+      sessionCounts.push(nativeCamera.sessions.length);
+    }
+
+    expect(sessionCounts).toEqual([2, 2, 3, 3, 3, 3, 4]);
   });
 
   test('switches the torch on again after a pause', async () => {

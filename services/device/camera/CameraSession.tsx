@@ -30,7 +30,7 @@ type CameraSessionProps = Pick<
 
 const CameraSession = ({
   cameraRef,
-  session: {status, restartCount, eventHandlers},
+  session: {status, eventHandlers},
   device,
   outputs,
   focalLengthRatio,
@@ -63,7 +63,6 @@ const CameraSession = ({
 
   return (
     <Camera
-      key={restartCount}
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device={device}

@@ -18,8 +18,10 @@ import {
 import {TimeoutError} from '../../../utils/timeout';
 import IosCameraPreview from './IosCameraPreview';
 
-const getOutputKinds = () =>
-  getSession().connection.outputs.map(({output}) => output.kind);
+const getOutputs = () =>
+  getSession().connection.outputs.map(({output}) => output);
+
+const getOutputKinds = () => getOutputs().map(output => output.kind);
 
 beforeAll(() => jest.useFakeTimers());
 
@@ -78,6 +80,17 @@ describe('with LiDAR', () => {
 
     expect(getSession().connection.input).toBe(LIDAR_CAMERA);
     expect(getOutputKinds()).toContain('depth');
+  });
+
+  test('attaches new outputs to a restarted session', async () => {
+    await renderPreview(IosCameraPreview);
+    const previousOutputs = getOutputs();
+
+    await failAndRestartSession();
+
+    expect(
+      getOutputs().filter(output => previousOutputs.includes(output)),
+    ).toEqual([]);
   });
 
   test('falls back to the wide camera after two errors', async () => {

@@ -1,32 +1,14 @@
-import {useImperativeHandle, useRef} from 'react';
-import type {CameraRef} from 'react-native-vision-camera';
 import type {CameraPreviewProps} from '../../interfaces/arCamera';
-import CameraSession from './CameraSession';
-import {saveStill} from './saveStill';
+import IosCameraSession from './IosCameraSession';
 import {useBackCameras} from './useBackCameras';
-import {useDepthSamples} from './useDepthSamples';
 import {useSessionStatus} from './useSessionStatus';
-import {useVideoFrames} from './useVideoFrames';
 
-/** A LiDAR session that keeps failing must not cost the user the preview. */
+/** After more restarts than this, the session uses the standard camera. */
 const MAX_LIDAR_RESTART_COUNT = 1;
 
-const IosCameraPreview = ({
-  ref,
-  isActive,
-  isTorchOn,
-  onStateChange,
-  onDepthSamples,
-}: CameraPreviewProps) => {
-  const cameraRef = useRef<CameraRef>(null);
-  const cameras = useBackCameras(onStateChange);
-  const session = useSessionStatus(isActive);
-  const {frameOutput, focalLengthRatio, captureFrame} = useVideoFrames();
-  const depthOutput = useDepthSamples(focalLengthRatio, onDepthSamples);
-
-  useImperativeHandle(ref, () => ({
-    takeStill: async () => saveStill(await captureFrame()),
-  }));
+const IosCameraPreview = (props: CameraPreviewProps) => {
+  const cameras = useBackCameras(props.onStateChange);
+  const session = useSessionStatus(props.isActive);
 
   if (!cameras) {
     return null;
@@ -34,15 +16,11 @@ const IosCameraPreview = ({
   const lidar =
     session.restartCount <= MAX_LIDAR_RESTART_COUNT ? cameras.lidar : undefined;
   return (
-    <CameraSession
-      cameraRef={cameraRef}
+    <IosCameraSession
+      key={session.restartCount}
+      {...props}
       session={session}
       device={lidar ?? cameras.standard}
-      outputs={lidar ? [frameOutput, depthOutput] : [frameOutput]}
-      focalLengthRatio={focalLengthRatio}
-      isActive={isActive}
-      isTorchOn={isTorchOn}
-      onStateChange={onStateChange}
     />
   );
 };

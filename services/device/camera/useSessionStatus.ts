@@ -1,13 +1,21 @@
 import {useEffect, useState} from 'react';
 import type {InterruptionReason} from 'react-native-vision-camera';
 
-const RESTART_DELAY_MS = 2000;
+const MIN_RESTART_DELAY_MS = 2000;
+const MAX_RESTART_DELAY_MS = 60_000;
+
+/** Backs off, because VisionCamera never frees the worklet runtimes of a session's outputs. */
+const getRestartDelayMs = (consecutiveErrorCount: number): number =>
+  Math.min(
+    MIN_RESTART_DELAY_MS * 2 ** (consecutiveErrorCount - 1),
+    MAX_RESTART_DELAY_MS,
+  );
 
 type SessionStatus = 'starting' | 'running' | 'interrupted' | 'sessionError';
 
 /**
  * Follows the session's events. Both platforms resume by themselves after an
- * interruption; after an error, `restartCount` increases to request a new session.
+ * interruption; after an error, `restartCount` increases. It is the session's React key.
  */
 export const useSessionStatus = (isActive: boolean) => {
   const [isPreviewing, setIsPreviewing] = useState(false);
@@ -23,7 +31,7 @@ export const useSessionStatus = (isActive: boolean) => {
     }
     const timer = setTimeout(
       () => setRestartCount(count => count + 1),
-      RESTART_DELAY_MS,
+      getRestartDelayMs(errorCount),
     );
     return () => clearTimeout(timer);
   }, [isActive, failure, errorCount]);
@@ -32,6 +40,7 @@ export const useSessionStatus = (isActive: boolean) => {
     onPreviewStarted: () => {
       setIsPreviewing(true);
       setFailure(null);
+      setErrorCount(0);
     },
     onPreviewStopped: () => setIsPreviewing(false),
     onInterruptionStarted: (reason: InterruptionReason) => {
