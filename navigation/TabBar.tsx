@@ -4,7 +4,7 @@ import MapIcon from 'lucide-static/icons/map.svg';
 import CameraIcon from 'lucide-static/icons/scan.svg';
 import SettingsIcon from 'lucide-static/icons/settings.svg';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
 import {cameraColors} from '../assets/colors/colors';
 import {TAB_BAR_HEIGHT} from '../assets/tokens';
 import AppText from '../components/Reusable/AppText';
@@ -14,6 +14,12 @@ import {useTheme} from '../context/ThemeContext';
 import {useIsLargeText} from '../context/useFontScale';
 
 const BORDER_WIDTH = 1;
+
+/** VoiceOver announces "tab" only inside a `tabbar`, a role that Android rejects. */
+const TAB_LIST_ROLE = Platform.select<ViewProps>({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
 
 const TABS = [
   {name: 'Camera', icon: CameraIcon},
@@ -37,7 +43,8 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_ROLE}
+      collapsable={false}
       style={[
         styles.bar,
         {

@@ -5,6 +5,7 @@ import {showToast} from '../../utils/toast';
 import {useAccessUpdates} from '../PaywallPartials/useAccessUpdates';
 import {usePermissionUpdates} from '../PermissionPartials/usePermissionUpdates';
 import {useAutosave} from './useAutosave';
+import {useNativeAppearance} from './useNativeAppearance';
 
 const showSettingsSaveError = () =>
   showToast({kind: 'error', message: i18n.t('settings.saveFailed')});
@@ -20,6 +21,7 @@ const AppLifecycle = () => {
   useAutosave(state => state.launch.isWelcomeComplete, welcomeStore);
   useAccessUpdates();
   usePermissionUpdates();
+  useNativeAppearance();
 
   return null;
 };

@@ -4,6 +4,7 @@ import {createFakeBilling} from '../../dev/standIns/fakeBilling';
 import {DAY_MS} from '../../domain/durations';
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
 import {selectAccess} from '../../redux/slices/entitlementSlice';
+import {changeSettings} from '../../redux/slices/settingsSlice';
 import {openSheet} from '../../redux/slices/sheetSlice';
 import {setAppState} from '../../test/appVisibility';
 import {createMemoryStorage} from '../../test/fakes/memoryStorage';
@@ -120,4 +121,14 @@ test('language Auto follows a device language that changed in the background', a
   await setAppState('active');
 
   expect(i18n.language).toBe('ja');
+});
+
+test('native views follow the appearance setting', async () => {
+  const {services, store} = await renderLaunched(CONTENT);
+
+  act(() => store.dispatch(changeSettings({appearance: 'dark'})));
+
+  expect(services.systemSettings.setAppearance).toHaveBeenLastCalledWith(
+    'dark',
+  );
 });

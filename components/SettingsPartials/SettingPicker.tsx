@@ -20,7 +20,6 @@ const SettingPicker = ({setting}: SettingPickerProps) => {
   const {colors} = useTheme();
   const dispatch = useStoreDispatch();
   const selectedValue = useStoreSelector(state => state.settings[setting]);
-  // The native pickers follow the system's theme, which can differ from the app's.
   const itemColors = {color: colors.text, backgroundColor: colors.surface};
 
   return (
