@@ -3,7 +3,10 @@ import CheckIcon from 'lucide-static/icons/check.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN} from '../assets/tokens';
 import FeatureList from '../components/PaywallPartials/FeatureList';
 import PaywallHeader from '../components/PaywallPartials/PaywallHeader';
@@ -20,11 +23,15 @@ import {
 import {useStoreDispatch, useStoreSelector} from '../redux/hooks/storeHooks';
 import {selectIsSubscribed} from '../redux/slices/entitlementSlice';
 
+/** On a shorter screen the header and the features shrink, so that Subscribe is in view. */
+const MIN_REGULAR_SCREEN_HEIGHT = 800;
+
 const PaywallScreen = () => {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;
   const isSubscribed = useStoreSelector(selectIsSubscribed);
   const isPurchasePending = useStoreSelector(
     state => state.entitlement.isPurchasePending,
@@ -38,9 +45,10 @@ const PaywallScreen = () => {
     setOutcome(await operation);
   };
 
+  // The key resets the scroll offset, so that the confirmation is in view.
   return (
-    <HeaderScrollView>
-      <PaywallHeader onClose={navigation.goBack} />
+    <HeaderScrollView key={String(isSubscribed)}>
+      <PaywallHeader isCompact={isCompact} onClose={navigation.goBack} />
       <View style={[styles.content, {paddingBottom: insets.bottom + 12}]}>
         {isSubscribed ? (
           <>
@@ -55,11 +63,11 @@ const PaywallScreen = () => {
               actionLabel={t('paywall.success.continue')}
               onAction={navigation.goBack}
             />
-            <FeatureList />
+            <FeatureList isCompact={isCompact} />
           </>
         ) : (
           <>
-            <FeatureList />
+            <FeatureList isCompact={isCompact} />
             <PlanSection
               message={outcome && <StoreMessage outcome={outcome} />}
               onSubscribe={plan => showOutcome(dispatch(purchasePlan(plan)))}

@@ -14,7 +14,7 @@ export const brandColors = {
   destructive: '#C62828',
   onDestructive: '#FFFFFF',
   toast: '#071952',
-  scrim: 'rgba(7, 18, 52, 0.5)',
+  scrim: 'rgba(1, 6, 22, 0.56)',
   statusWaiting: '#8493A5',
   statusOk: '#3DDC84',
   statusWarning: '#FFC23D',

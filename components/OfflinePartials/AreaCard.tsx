@@ -40,14 +40,12 @@ const AreaCard = ({area}: AreaCardProps) => {
   const download = useStoreSelector(state => state.offlineAreas.download);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isDownloading = download?.status === 'running';
-  const rowStyle = isLargeText ? styles.column : styles.row;
-  const cellStyle = !isLargeText && styles.cell;
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <View style={rowStyle}>
+      <View style={isLargeText ? styles.stacked : styles.inLine}>
         <AreaThumbnail area={area} />
-        <View accessible style={[styles.texts, cellStyle]}>
+        <View accessible style={styles.texts}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="small" isMuted>
             {contents}
@@ -64,7 +62,7 @@ const AreaCard = ({area}: AreaCardProps) => {
       {isDownloading && areArraysEqual(download.tileKeys, area.tileKeys) ? (
         <DownloadProgress progress={download.progress} isCompact />
       ) : (
-        <View style={rowStyle}>
+        <View style={styles.buttons}>
           <Button
             label={t('offline.refresh')}
             icon={RefreshIcon}
@@ -72,7 +70,7 @@ const AreaCard = ({area}: AreaCardProps) => {
             isCompact
             disabled={isDownloading}
             onPress={() => dispatch(refreshArea(area))}
-            style={cellStyle}
+            style={styles.button}
           />
           <Button
             label={t('common.delete')}
@@ -80,7 +78,7 @@ const AreaCard = ({area}: AreaCardProps) => {
             variant="destructive"
             isCompact
             onPress={() => setIsConfirmingDelete(true)}
-            style={cellStyle}
+            style={styles.button}
           />
         </View>
       )}
@@ -103,10 +101,11 @@ const AreaCard = ({area}: AreaCardProps) => {
 
 const styles = StyleSheet.create({
   card: {gap: 14, padding: 14},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  column: {gap: 12},
-  cell: {flex: 1},
-  texts: {gap: 2},
+  inLine: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  stacked: {gap: 12},
+  texts: {flexShrink: 1, gap: 2},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  button: {flexGrow: 1, maxWidth: '100%'},
 });
 
 export default AreaCard;

@@ -4,8 +4,10 @@ import InfinityIcon from 'lucide-static/icons/infinity.svg';
 import MemoIcon from 'lucide-static/icons/message-square-text.svg';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
 import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
+import Icon from '../Reusable/Icon';
 import IconBadge from '../Reusable/IconBadge';
 
 const FEATURES = [
@@ -15,16 +17,23 @@ const FEATURES = [
   {name: 'sharing', icon: ImageIcon},
 ] as const;
 
-const FeatureList = () => {
+type FeatureListProps = {isCompact: boolean};
+
+const FeatureList = ({isCompact}: FeatureListProps) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.list}>
       {FEATURES.map(({name, icon}) => (
         <View key={name} style={!isLargeText && styles.inLine}>
-          <IconBadge icon={icon} size={34} borderRadius={10} />
-          <AppText variant="bodyStrong">
+          {isCompact ? (
+            <Icon source={icon} size={20} color={colors.accent} />
+          ) : (
+            <IconBadge icon={icon} size={34} borderRadius={10} />
+          )}
+          <AppText variant={isCompact ? 'smallStrong' : 'bodyStrong'}>
             {t(`paywall.features.${name}`)}
           </AppText>
         </View>

@@ -1,10 +1,7 @@
 import CloseIcon from 'lucide-static/icons/x.svg';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {brandColors} from '../../assets/colors/colors';
 import {SCREEN_MARGIN} from '../../assets/tokens';
 import {useIsLargeText} from '../../context/useFontScale';
@@ -13,20 +10,16 @@ import CurvedBackground, {CURVE_HEIGHT} from '../Reusable/CurvedBackground';
 import IconButton from '../Reusable/IconButton';
 import NumberPlate from '../Reusable/NumberPlate';
 
-/** On a shorter screen the header shrinks, so that the plans begin in view. */
-const MIN_TALL_SCREEN_HEIGHT = 800;
+type PaywallHeaderProps = {isCompact: boolean; onClose(): void};
 
-type PaywallHeaderProps = {onClose(): void};
-
-const PaywallHeader = ({onClose}: PaywallHeaderProps) => {
+const PaywallHeader = ({isCompact, onClose}: PaywallHeaderProps) => {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
-  const isTall = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
-  const plateHeight = isTall ? 64 : 48;
+  const plateHeight = isCompact ? 48 : 64;
   const padding = {
-    paddingTop: insets.top + (isTall ? 32 : 10),
-    paddingBottom: CURVE_HEIGHT + (isTall ? 24 : 6),
+    paddingTop: insets.top + (isCompact ? 10 : 32),
+    paddingBottom: CURVE_HEIGHT + (isCompact ? 6 : 24),
   };
 
   return (

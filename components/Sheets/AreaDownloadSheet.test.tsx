@@ -31,8 +31,10 @@ beforeEach(() => {
   sources.sharedCache.mockImplementation(
     tileKey =>
       new Promise(resolve => {
-        sendReply = () =>
-          act(async () => resolve(buildTileWithAddress(tileKey)));
+        sendReply = changes =>
+          act(async () =>
+            resolve({...buildTileWithAddress(tileKey), ...changes}),
+          );
       }),
   );
   const services = createAppServices(createFakeServices(sources.services));
@@ -80,6 +82,18 @@ test('finishes the download after the sheet is closed', async () => {
 
   expect(
     await screen.findByText('Linden Street is ready offline'),
+  ).toBeOnTheScreen();
+});
+
+test('does not report an area without addresses as ready', async () => {
+  await openDownloadSheet(ONE_TILE);
+  await pressButton('Download');
+
+  await act(async () => store.dispatch(closeSheet()));
+  await sendReply({points: []});
+
+  expect(
+    await screen.findByText('No numbers are mapped in this area'),
   ).toBeOnTheScreen();
 });
 

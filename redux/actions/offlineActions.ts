@@ -1,11 +1,13 @@
 import {AccessibilityInfo} from 'react-native';
 import {DAY_MS} from '../../domain/durations';
 import {isPlanOfTiles, planArea} from '../../domain/offline/areaPlan';
+import {summarizeArea} from '../../domain/offline/areaSummary';
 import type {OfflineArea} from '../../models/offlineArea';
+import type {AppServices} from '../../services/createAppServices';
 import type {AreaProgress} from '../../services/tiles/areaDownloader';
 import {getFailureReason} from '../../services/tiles/downloadError';
 import {i18n} from '../../utils/i18n';
-import {showToast} from '../../utils/toast';
+import {showToast, type ToastContent} from '../../utils/toast';
 import {
   reportLoadFailure,
   setAreas,
@@ -27,34 +29,43 @@ export const loadOfflineAreas =
     }
   };
 
+type DownloadResult = Exclude<AreaDownload, {status: 'running'}>;
+
+const describeResult = (
+  result: DownloadResult,
+  {tileCache, clock}: AppServices,
+): ToastContent => {
+  if (result.status === 'failed') {
+    return {kind: 'error', message: i18n.t(`offline.failure.${result.reason}`)};
+  }
+  const index = tileCache.index.getValue() ?? new Map();
+  const {pointCount} = summarizeArea(result.tileKeys, index, clock.getTimeMs());
+  const name = result.area.name || i18n.t('offline.unnamedArea');
+  return pointCount > 0
+    ? {kind: 'success', message: i18n.t('offline.download.done', {name})}
+    : {kind: 'info', message: i18n.t('offline.download.noAddressesTitle')};
+};
+
 /** In the area's download sheet while that is open, and otherwise in a toast. */
 const showDownloadResult =
-  (result: Exclude<AreaDownload, {status: 'running'}>): AppThunk =>
-  (dispatch, getState, {config}) => {
+  (result: DownloadResult): AppThunk =>
+  (dispatch, getState, services) => {
     const {isOpen, request} = getState().sheet;
     const isSheetOpen =
       isOpen &&
       request?.kind === 'areaDownload' &&
       isPlanOfTiles(
-        planArea(request.bounds, Boolean(config.tileServerUrl)),
+        planArea(request.bounds, Boolean(services.config.tileServerUrl)),
         result.tileKeys,
       );
-    const message =
-      result.status === 'done'
-        ? i18n.t('offline.download.done', {
-            name: result.area.name || i18n.t('offline.unnamedArea'),
-          })
-        : i18n.t(`offline.failure.${result.reason}`);
+    const description = describeResult(result, services);
 
     if (isSheetOpen) {
       dispatch(setDownload(result));
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibility(description.message);
     } else {
       dispatch(setDownload(null));
-      showToast({
-        kind: result.status === 'done' ? 'success' : 'error',
-        message,
-      });
+      showToast(description);
     }
   };
 

@@ -60,7 +60,7 @@ captureState('area-download-no-addresses', async ({app, page}) => {
   await app.open({simulator: DEMO_POSES.unmapped});
   await openAreaDownload(page);
   await startAreaDownload(page);
-  await page.getByText('No house numbers are mapped here').waitFor();
+  await page.getByText('No numbers are mapped').waitFor();
 });
 
 captureState('offline-areas-unreadable', async ({app, page}) => {
