@@ -1,6 +1,7 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {FONT_FAMILY, typography} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
+import {useMaxFontScale} from './useMaxFontScale';
 
 type AppTextProps = TextProps & {
   variant?: keyof typeof typography;
@@ -23,11 +24,12 @@ const AppText = ({
 }: AppTextProps) => {
   const {colors} = useTheme();
   const {maxScale, ...font} = typography[variant];
+  const maxFontScale = useMaxFontScale(maxScale);
   const themeColor = isMuted ? colors.textMuted : colors.text;
 
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         font,

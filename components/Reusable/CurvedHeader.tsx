@@ -36,8 +36,6 @@ const CurvedHeader = ({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  // Beside the back button, a large title would break inside a word.
-  const isStacked = isLargeText && onBack !== undefined;
 
   return (
     <View
@@ -47,7 +45,7 @@ const CurvedHeader = ({
         {paddingTop: insets.top + 16},
       ]}>
       <CurvedBackground />
-      <View style={[styles.titleBar, !isStacked && styles.row]}>
+      <View style={styles.titleRow}>
         {onBack && (
           <IconButton
             icon={BackIcon}
@@ -57,7 +55,7 @@ const CurvedHeader = ({
             backgroundColor={brandColors.onHeaderTint}
           />
         )}
-        <View style={!isStacked && styles.titles}>
+        <View style={styles.titles}>
           <AppText
             role="heading"
             variant={onBack ? 'title' : 'display'}
@@ -84,8 +82,7 @@ const styles = StyleSheet.create({
     paddingBottom: CURVE_HEIGHT + 16,
   },
   overlapped: {paddingBottom: CARD_OVERLAP + 22, marginBottom: -CARD_OVERLAP},
-  titleBar: {gap: 12},
-  row: {flexDirection: 'row', alignItems: 'center'},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 12},
   titles: {flex: 1},
 });
 

@@ -19,20 +19,21 @@ const TOAST_CONFIG = {
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
   const clearance = useObservable(toastClearance);
-  // The library avoids the keyboard on iOS only.
   const keyboardHeight = useKeyboardHeight();
-  const bottomOffset = Math.max(
+  // The library fixes its own offset when a toast is shown, and avoids the keyboard on iOS only.
+  const marginBottom = Math.max(
     insets.bottom + TAB_BAR_HEIGHT + Math.max(clearance, TOAST_MARGIN),
     keyboardHeight + TOAST_MARGIN,
   );
 
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, {marginBottom}]}>
       <Toast
         config={TOAST_CONFIG}
         type="message"
         position="bottom"
-        bottomOffset={bottomOffset}
+        bottomOffset={0}
+        avoidKeyboard={false}
       />
     </View>
   );
