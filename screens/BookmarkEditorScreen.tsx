@@ -3,8 +3,6 @@ import {View} from 'react-native';
 import AddressActions from '../components/AddressDetailPartials/AddressActions';
 import AddressHeading from '../components/AddressDetailPartials/AddressHeading';
 import DistanceRow from '../components/AddressDetailPartials/DistanceRow';
-import GuideButton from '../components/AddressDetailPartials/GuideButton';
-import SourceCredit from '../components/AddressDetailPartials/SourceCredit';
 import SourceRows from '../components/AddressDetailPartials/SourceRows';
 import ItemEditor from '../components/EditorPartials/ItemEditor';
 import {useOpenedRecord} from '../components/EditorPartials/useOpenedRecord';
@@ -25,11 +23,12 @@ const BookmarkEditorScreen = ({route: {params}}: BookmarkEditorScreenProps) => {
   if (!bookmark) {
     return null;
   }
-  const {addressPointId, source} = bookmark;
+  const {addressPointId} = bookmark;
 
   return (
     <ItemEditor
       item={bookmark}
+      destination={{kind: 'address', address: bookmark, addressPointId}}
       shouldFocus={params.focusesNote && !hasSheet}
       summary={<AddressHeading address={bookmark} />}>
       <View>
@@ -38,10 +37,6 @@ const BookmarkEditorScreen = ({route: {params}}: BookmarkEditorScreenProps) => {
         <SourceRows address={bookmark} />
       </View>
       <AddressActions address={bookmark} />
-      <GuideButton
-        destination={{kind: 'address', address: bookmark, addressPointId}}
-      />
-      <SourceCredit source={source} />
     </ItemEditor>
   );
 };

@@ -2,7 +2,6 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import DistanceRow from '../components/AddressDetailPartials/DistanceRow';
-import GuideButton from '../components/AddressDetailPartials/GuideButton';
 import MapLinkActions from '../components/AddressDetailPartials/MapLinkActions';
 import RoundActionRow from '../components/AddressDetailPartials/RoundActionRow';
 import ItemEditor from '../components/EditorPartials/ItemEditor';
@@ -39,14 +38,14 @@ const MemoEditorScreen = ({route: {params}}: MemoEditorScreenProps) => {
   );
 
   return (
-    <ItemEditor item={memo} summary={summary}>
+    <ItemEditor
+      item={memo}
+      destination={{kind: 'memo', memoId: id, position: {lat, lng}, text}}
+      summary={summary}>
       <DistanceRow to={memo} />
       <RoundActionRow>
         <MapLinkActions position={memo} pinLabel={t('saved.memo.title')} />
       </RoundActionRow>
-      <GuideButton
-        destination={{kind: 'memo', memoId: id, position: {lat, lng}, text}}
-      />
     </ItemEditor>
   );
 };

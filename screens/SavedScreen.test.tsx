@@ -39,6 +39,18 @@ test('narrows the list to the matches and shows their text unchanged', async () 
   expect(screen.queryByText('17 Linden Street')).not.toBeOnTheScreen();
 });
 
+test('applies a query that was typed while a long list is being indexed', async () => {
+  await renderSavedTab({
+    items: Array.from({length: 401}, (_, index) =>
+      buildMemo({text: `Meter ${index}`}),
+    ),
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Search memos'), 'meter 250');
+
+  expect(await screen.findByText('Meter 250')).toBeOnTheScreen();
+});
+
 test('deletes by the accessibility action and undoes, also in free mode', async () => {
   await renderSavedTab({items: [buildMemo()], isFreeMode: true});
 

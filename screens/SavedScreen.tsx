@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   FlatList,
@@ -17,7 +17,9 @@ import SavedHeader, {
 } from '../components/SavedPartials/SavedHeader';
 import SavedRow from '../components/SavedPartials/SavedRow';
 import UnreadableNotice from '../components/SavedPartials/UnreadableNotice';
-import {useItemSearch} from '../components/SavedPartials/useItemSearch';
+import {useSearchIndexing} from '../components/SavedPartials/useSearchIndexing';
+import {useIsLargeText} from '../context/useFontScale';
+import {searchItems} from '../domain/records/searchItems';
 import type {SavedItem} from '../models/savedItem';
 import {useStoreSelector} from '../redux/hooks/storeHooks';
 import {selectAllBookmarks} from '../redux/slices/bookmarksSlice';
@@ -36,6 +38,7 @@ const renderScrollView = (props: ScrollViewProps) => (
 
 const SavedScreen = () => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const bookmarks = useStoreSelector(selectAllBookmarks);
   const memos = useStoreSelector(selectAllMemos);
   const [segment, setSegment] = useState<Segment>(
@@ -43,7 +46,11 @@ const SavedScreen = () => {
   );
   const [query, setQuery] = useState('');
   const items = segment === 'bookmarks' ? bookmarks : memos;
-  const matches = useItemSearch(items, query);
+  const isIndexing = useSearchIndexing([bookmarks, memos]);
+  const matches = useMemo(
+    () => (isIndexing ? items : searchItems(items, query)),
+    [isIndexing, items, query],
+  );
   const emptyMessage =
     bookmarks.length + memos.length === 0
       ? t('saved.empty')
@@ -68,7 +75,7 @@ const SavedScreen = () => {
           {items.length > 0 && (
             <View style={styles.search}>
               <SearchField
-                label={t(`saved.search.${segment}`)}
+                label={t(`saved.search.${isLargeText ? 'short' : segment}`)}
                 value={query}
                 onChangeText={setQuery}
               />

@@ -1,20 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {usePosition} from '../../context/usePosition';
-import {getDistanceM} from '../../domain/geo/geodesy';
-import type {Coordinates} from '../../models/coordinates';
 import type {Range} from '../../models/target';
 import {useDistanceFormatter} from '../../utils/useDistanceFormatter';
 import DetailRow from './DetailRow';
+import {useDistanceM, type DistanceTarget} from './useDistanceM';
 
 type DistanceRowProps = {
-  to: Coordinates;
+  to: DistanceTarget;
   /** The reticle's range. Without it, the distance is taken from the GPS position. */
   range?: Range;
 };
 
 const DistanceRow = ({to, range}: DistanceRowProps) => {
   const {t} = useTranslation();
-  const position = usePosition();
+  const distanceM = useDistanceM(to);
   const formatDistance = useDistanceFormatter();
 
   const getDistanceText = (): string => {
@@ -22,9 +20,9 @@ const DistanceRow = ({to, range}: DistanceRowProps) => {
       const method = t(`common.rangeMethod.${range.method}`);
       return `${formatDistance(range.distanceM)} · ${method}`;
     }
-    return position
-      ? formatDistance(getDistanceM(position, to))
-      : t('address.distanceUnknown');
+    return distanceM === null
+      ? t('address.distanceUnknown')
+      : formatDistance(distanceM);
   };
 
   return <DetailRow label={t('address.distance')} value={getDistanceText()} />;

@@ -1,14 +1,11 @@
 import GuideIcon from 'lucide-static/icons/navigation.svg';
 import {useTranslation} from 'react-i18next';
-import type {Destination} from '../../models/destination';
-import {useStartGuidance} from '../ArPartials/useStartGuidance';
 import Button from '../Reusable/Button';
 
-type GuideButtonProps = {destination: Destination};
+type GuideButtonProps = {onPress(): void};
 
-const GuideButton = ({destination}: GuideButtonProps) => {
+const GuideButton = ({onPress}: GuideButtonProps) => {
   const {t} = useTranslation();
-  const startGuidance = useStartGuidance();
 
   return (
     <Button
@@ -16,7 +13,7 @@ const GuideButton = ({destination}: GuideButtonProps) => {
       icon={GuideIcon}
       variant="secondary"
       isCompact
-      onPress={() => startGuidance(destination)}
+      onPress={onPress}
     />
   );
 };

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
+import {useStore} from 'react-redux';
 import {useServices} from '../../context/ServicesContext';
-import {findBookmarkForAddress} from '../../domain/records/findBookmarkForAddress';
 import type {Address} from '../../models/addressPoint';
 import {createBookmark} from '../../redux/actions/recordActions';
-import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
-import {selectAllBookmarks} from '../../redux/slices/bookmarksSlice';
+import {useStoreDispatch} from '../../redux/hooks/storeHooks';
+import {selectBookmarkForAddress} from '../../redux/slices/bookmarksSlice';
 import {closeSheet} from '../../redux/slices/sheetSlice';
+import type {RootState} from '../../redux/store/createStore';
 import {showToast} from '../../utils/toast';
 import {usePaidAction} from '../PaywallPartials/usePaidAction';
 
@@ -28,15 +29,14 @@ export const useBookmarkAction = (): AddressAction => {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const dispatch = useStoreDispatch();
-  const isSheetOpen = useStoreSelector(state => state.sheet.isOpen);
-  const bookmarks = useStoreSelector(selectAllBookmarks);
+  const {getState} = useStore<RootState>();
   const runPaidAction = usePaidAction();
   const openEditor = useOpenBookmarkEditor();
 
   const confirmBookmark = () => {
     const message = t('address.bookmarkSaved');
     haptics.playSuccess();
-    if (isSheetOpen) {
+    if (getState().sheet.isOpen) {
       // The sheet's button shows the new state, and a toast would cover its actions.
       AccessibilityInfo.announceForAccessibility(message);
     } else {
@@ -46,8 +46,8 @@ export const useBookmarkAction = (): AddressAction => {
 
   return (address, addressPointId) =>
     runPaidAction(async () => {
-      const duplicate = findBookmarkForAddress(
-        bookmarks,
+      const duplicate = selectBookmarkForAddress(
+        getState(),
         address,
         addressPointId,
       );

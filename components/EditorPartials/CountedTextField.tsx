@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
-import {radii} from '../../assets/tokens';
+import {MIN_TOUCH_SIZE, radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
 import AppText from '../Reusable/AppText';
 import AppTextInput from '../Reusable/AppTextInput';
@@ -16,6 +16,8 @@ type CountedTextFieldProps = {
   maxLength: number;
   /** The field takes the focus when this becomes true. */
   shouldFocus?: boolean;
+  /** Two lines high, not three to six. */
+  isCompact?: boolean;
   onChangeText(text: string): void;
 };
 
@@ -23,6 +25,7 @@ const CountedTextField = ({
   label,
   maxLength,
   shouldFocus,
+  isCompact,
   ...inputProps
 }: CountedTextFieldProps) => {
   const {t} = useTranslation();
@@ -55,7 +58,7 @@ const CountedTextField = ({
           multiline
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, isCompact && styles.compactInput]}
           {...inputProps}
         />
         <AppText
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
   },
   // The maximum keeps the save button above the keyboard on a 568 dp screen.
   input: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
+  compactInput: {minHeight: MIN_TOUCH_SIZE, maxHeight: MIN_TOUCH_SIZE},
   counter: {alignSelf: 'flex-end'},
 });
 

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {getBottomClearance, showKeyboard} from '../../test/keyboard';
 import {buildMemo} from '../../test/recordBuilders';
 import {pressButton, renderWithItems} from '../../test/renderWithItems';
 
@@ -81,6 +82,32 @@ test('guides to the memo in AR View', async () => {
     kind: 'memo',
     text: 'Gate code 12',
   });
+});
+
+test.each([
+  ['Keep editing', null],
+  ['Discard', expect.objectContaining({text: 'Gate code 12'})],
+])(
+  'with unsaved text, sets the destination only for a discard: %s',
+  async (choice, expectedDestination) => {
+    const {store} = await renderMemoEditor();
+    typeText('Gate code 34');
+
+    await pressButton('Guide me there');
+    await pressButton(choice);
+
+    expect(store.getState().ar.destination).toEqual(expectedDestination);
+  },
+);
+
+test('ends its scroll view above the keyboard', async () => {
+  await renderMemoEditor();
+  const saveButton = screen.getByRole('button', {name: 'Save memo'});
+  const initialClearance = getBottomClearance(saveButton);
+
+  await showKeyboard(336);
+
+  expect(getBottomClearance(saveButton)).toBe(initialClearance + 336);
 });
 
 test('in free mode, shows the text and opens the Paywall for editing', async () => {

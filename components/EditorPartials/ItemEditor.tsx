@@ -4,11 +4,15 @@ import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
 import {getItemText} from '../../domain/records/itemText';
 import {MAX_NOTE_LENGTH, noteSchema} from '../../models/bookmark';
+import type {Destination} from '../../models/destination';
 import {MAX_MEMO_LENGTH, memoTextSchema} from '../../models/memo';
 import {isBookmark, type SavedItem} from '../../models/savedItem';
 import {updateItemText} from '../../redux/actions/recordActions';
 import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
 import {selectIsFreeMode} from '../../redux/slices/entitlementSlice';
+import GuideButton from '../AddressDetailPartials/GuideButton';
+import SourceCredit from '../AddressDetailPartials/SourceCredit';
+import {useStartGuidance} from '../ArPartials/useStartGuidance';
 import AppText from '../Reusable/AppText';
 import Button from '../Reusable/Button';
 import {useDeleteItem} from '../SavedPartials/useDeleteItem';
@@ -28,6 +32,7 @@ const TEXT_RULES = {
 
 type ItemEditorProps = {
   item: SavedItem;
+  destination: Destination;
   shouldFocus?: boolean;
   /** Shown above the text. */
   summary: ReactNode;
@@ -38,6 +43,7 @@ type ItemEditorProps = {
 /** Edits a bookmark's note or a memo's text. In free mode the text is read-only. */
 const ItemEditor = ({
   item,
+  destination,
   shouldFocus,
   summary,
   children,
@@ -45,6 +51,7 @@ const ItemEditor = ({
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const deleteItem = useDeleteItem();
+  const startGuidance = useStartGuidance();
   const formatSavedDate = useSavedDateFormatter();
   const kind = isBookmark(item) ? 'bookmark' : 'memo';
   const {schema, maxLength} = TEXT_RULES[kind];
@@ -55,7 +62,7 @@ const ItemEditor = ({
   const {isSubmitted, hasFailed, runSave} = useSaveStatus(
     t(`saved.${kind}.saved`),
   );
-  const {needsConfirmation, confirmExit, cancelExit, closeEditor} =
+  const {needsConfirmation, requestExit, confirmExit, cancelExit, closeEditor} =
     useEditorExit(hasChanges);
 
   const saveAndClose = async () => {
@@ -75,7 +82,15 @@ const ItemEditor = ({
       title={t(`saved.${kind}.title`)}
       subtitle={formatSavedDate(item.createdAt)}
       summary={summary}
-      details={children}
+      details={
+        <>
+          {children}
+          <GuideButton
+            onPress={() => requestExit(() => startGuidance(destination))}
+          />
+          {isBookmark(item) && <SourceCredit source={item.source} />}
+        </>
+      }
       footer={
         <Button
           label={t(`saved.${kind}.delete`)}

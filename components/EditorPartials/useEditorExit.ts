@@ -1,39 +1,39 @@
-import {
-  CommonActions,
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
-type Exit = {action: NavigationAction; isConfirmed: boolean};
+type Exit = {navigate(): void; isConfirmed: boolean};
 
-const CONFIRMED_BACK: Exit = {
-  action: CommonActions.goBack(),
-  isConfirmed: true,
-};
-
-/** Holds back any navigation away from unsaved changes until it is confirmed. */
+/** Defers any navigation away from unsaved changes until it is confirmed. */
 export const useEditorExit = (hasUnsavedChanges: boolean) => {
   const navigation = useNavigation();
   const [exit, setExit] = useState<Exit | null>(null);
 
+  // A confirmed exit is final, so that a double tap navigates once.
+  const startExit = (nextExit: Exit) =>
+    setExit(current => (current?.isConfirmed ? current : nextExit));
+
+  const requestExit = (navigate: () => void) =>
+    startExit({navigate, isConfirmed: !hasUnsavedChanges});
+
   usePreventRemove(hasUnsavedChanges && !exit?.isConfirmed, ({data}) =>
-    setExit({action: data.action, isConfirmed: false}),
+    requestExit(() => navigation.dispatch(data.action)),
   );
 
-  // The action can pass only after usePreventRemove has rendered with false.
+  // The navigation can pass only after usePreventRemove has rendered with false.
   useEffect(() => {
     if (exit?.isConfirmed) {
-      navigation.dispatch(exit.action);
+      exit.navigate();
     }
-  }, [exit, navigation]);
+  }, [exit]);
 
   return {
     needsConfirmation: exit?.isConfirmed === false,
-    confirmExit: () => setExit(exit && {...exit, isConfirmed: true}),
+    /** For a navigation with side effects, which a cancelled exit must not have. */
+    requestExit,
+    confirmExit: () => exit && startExit({...exit, isConfirmed: true}),
     cancelExit: () => setExit(null),
     /** Goes back without a confirmation. */
-    closeEditor: () => setExit(CONFIRMED_BACK),
+    closeEditor: () =>
+      startExit({navigate: navigation.goBack, isConfirmed: true}),
   };
 };

@@ -45,7 +45,8 @@ const ValueSlider = ({
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` sets no trait on iOS, and VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-disabled={disabled}
       aria-valuetext={valueText}

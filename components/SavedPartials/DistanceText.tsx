@@ -1,21 +1,22 @@
 import {StyleSheet} from 'react-native';
-import {usePosition} from '../../context/usePosition';
-import {getDistanceM} from '../../domain/geo/geodesy';
-import type {Coordinates} from '../../models/coordinates';
 import {useDistanceFormatter} from '../../utils/useDistanceFormatter';
+import {
+  useDistanceM,
+  type DistanceTarget,
+} from '../AddressDetailPartials/useDistanceM';
 import AppText from '../Reusable/AppText';
 
-type DistanceTextProps = {to: Coordinates};
+type DistanceTextProps = {to: DistanceTarget};
 
 /** A component of its own, so that a GPS fix renders only this text again. */
 const DistanceText = ({to}: DistanceTextProps) => {
-  const position = usePosition();
+  const distanceM = useDistanceM(to);
   const formatDistance = useDistanceFormatter();
 
   return (
-    position && (
+    distanceM !== null && (
       <AppText variant="small" isMuted isNumeric style={styles.distance}>
-        {formatDistance(getDistanceM(position, to))}
+        {formatDistance(distanceM)}
       </AppText>
     )
   );

@@ -22,6 +22,7 @@ import GuideButton from '../AddressDetailPartials/GuideButton';
 import NoteCard from '../AddressDetailPartials/NoteCard';
 import SourceCredit from '../AddressDetailPartials/SourceCredit';
 import SourceRows from '../AddressDetailPartials/SourceRows';
+import {useStartGuidance} from '../ArPartials/useStartGuidance';
 import Divider from '../Reusable/Divider';
 import IconButton from '../Reusable/IconButton';
 import Sheet from './Sheet';
@@ -32,6 +33,7 @@ const AddressDetailSheet = ({request}: AddressDetailSheetProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const dispatch = useStoreDispatch();
+  const startGuidance = useStartGuidance();
   const [{address, addressPointId, aim}, selectCandidate] =
     useState<Candidate>(request);
   const bookmark = useStoreSelector(state =>
@@ -69,7 +71,7 @@ const AddressDetailSheet = ({request}: AddressDetailSheetProps) => {
         />
         {bookmark?.note ? <NoteCard note={bookmark.note} /> : null}
         <View style={styles.rows}>
-          <DistanceRow to={address} range={aim?.range} />
+          <DistanceRow to={{...address, addressPointId}} range={aim?.range} />
           <Divider />
           <ConfidenceRow
             accuracyM={accuracyM}
@@ -97,7 +99,11 @@ const AddressDetailSheet = ({request}: AddressDetailSheetProps) => {
           address={address}
           canSharePhoto={request.isOverCamera}
         />
-        <GuideButton destination={{kind: 'address', address, addressPointId}} />
+        <GuideButton
+          onPress={() =>
+            startGuidance({kind: 'address', address, addressPointId})
+          }
+        />
         <SourceCredit source={address.source} />
       </View>
     </Sheet>

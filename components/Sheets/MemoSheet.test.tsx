@@ -18,7 +18,7 @@ const renderWithText = async text => {
 
 const decrementDistance = () =>
   fireEvent(
-    screen.getByRole('slider', {name: 'Distance ahead'}),
+    screen.getByRole('adjustable', {name: 'Distance ahead'}),
     'accessibilityAction',
     {
       nativeEvent: {actionName: 'decrement'},
@@ -29,7 +29,7 @@ test('places the memo along the heading, at the chosen distance', async () => {
   const {store} = await renderWithText('Gate code 12');
 
   decrementDistance();
-  await pressButton('Save memo');
+  await pressButton('Save');
 
   const [memo] = selectAllMemos(store.getState());
   expect(getDistanceM(ORIGIN, memo)).toBeCloseTo(9);
@@ -53,14 +53,14 @@ test.each([
 ])('saving %s creates %d memos', async (_name, memoCount, text) => {
   const {store} = await renderWithText(text);
 
-  await pressButton('Save memo');
+  await pressButton('Save');
 
   expect(selectAllMemos(store.getState())).toHaveLength(memoCount);
 });
 
 test('creates one memo for a double tap', async () => {
   const {store} = await renderWithText('Gate code 12');
-  const button = screen.getByRole('button', {name: 'Save memo'});
+  const button = screen.getByRole('button', {name: 'Save'});
 
   await act(async () => {
     fireEvent.press(button);
@@ -76,7 +76,7 @@ test('keeps the text and shows the failure when the write fails', async () => {
     .spyOn(services.storage, 'setItem')
     .mockRejectedValue(new Error('disk full'));
 
-  await pressButton('Save memo');
+  await pressButton('Save');
 
   expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Gate code 12')).toBeOnTheScreen();

@@ -1,7 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import * as v from 'valibot';
+import {useIsLargeText} from '../../context/useFontScale';
 import {useNearbyScene} from '../../context/useNearbyScene';
 import {projectAlongHeading} from '../../domain/geo/geodesy';
 import {findNearAddress} from '../../domain/records/findNearAddress';
@@ -20,12 +22,18 @@ import Sheet from './Sheet';
 
 const INITIAL_DISTANCE_M = 10;
 
+/** On a shorter screen the full layout would cover the previewed bubble. */
+const MIN_FULL_LAYOUT_HEIGHT = 800;
+
 type MemoSheetProps = {request: MemoRequest};
 
 const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const {scene} = useNearbyScene();
+  const isLargeText = useIsLargeText();
+  const isCompact =
+    useSafeAreaFrame().height < MIN_FULL_LAYOUT_HEIGHT && !isLargeText;
   const [text, setText] = useState('');
   const [distanceM, setDistanceM] = useState(INITIAL_DISTANCE_M);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -66,9 +74,20 @@ const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
     }
   };
 
+  const saveButton = (
+    <Button
+      label={isCompact ? t('saved.save') : t('saved.memo.save')}
+      isCompact={isCompact}
+      disabled={!v.is(memoTextSchema, text)}
+      isBusy={isSubmitted}
+      onPress={saveMemo}
+    />
+  );
+
   return (
     <Sheet
       title={t('saved.newMemo')}
+      titleAccessory={isCompact && saveButton}
       hasClearBackdrop
       onCloseAttempt={
         trimmedText === '' ? undefined : () => setIsConfirmingDiscard(true)
@@ -80,16 +99,12 @@ const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
           value={text}
           maxLength={MAX_MEMO_LENGTH}
           shouldFocus
+          isCompact={isCompact}
           onChangeText={setText}
         />
         <MemoDistanceSlider distanceM={distanceM} onChange={changeDistance} />
         {hasFailed && <ErrorText message={t('saved.saveFailed')} />}
-        <Button
-          label={t('saved.memo.save')}
-          disabled={!v.is(memoTextSchema, text)}
-          isBusy={isSubmitted}
-          onPress={saveMemo}
-        />
+        {!isCompact && saveButton}
       </View>
       {isConfirmingDiscard && (
         <DiscardDialog

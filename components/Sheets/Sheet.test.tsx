@@ -20,9 +20,7 @@ test('keeps its content above the keyboard', async () => {
 
   await showKeyboard(336);
 
-  expect(
-    getBottomClearance(screen.getByRole('button', {name: 'Save memo'})),
-  ).toBe(336);
+  expect(getBottomClearance(screen.getByRole('adjustable'))).toBe(336);
 });
 
 test('closes on the back button', async () => {

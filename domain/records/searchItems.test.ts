@@ -9,6 +9,8 @@ test.each([
   ['Calle Juan Rejón 44', 'rejon 44'],
   ['Calle Juan Rejón 44', '  44, REJÓN '],
   ['Calle Juan Rejón 44', 'rej'],
+  ['9 Chapel Road, Bath BA1 2LR', 'ba12lr'],
+  ['〒103-0028 中央区八重洲一丁目5-3', '1030028'],
 ])('finds %s by %j', (fullAddress, query) => {
   const bookmark = buildBookmark({fullAddress});
 

@@ -1,5 +1,8 @@
 import {isBookmark, type SavedItem} from '../../models/savedItem';
-import {normalizeSearchText} from '../search/normalizeSearchText';
+import {
+  joinAdjacentNumbers,
+  normalizeSearchText,
+} from '../search/normalizeSearchText';
 
 /** Records are immutable, so an entry never becomes stale. */
 const searchTexts = new WeakMap<SavedItem, string>();
@@ -15,11 +18,21 @@ const getSearchableFields = (item: SavedItem) =>
       ]
     : [item.text, item.nearAddress];
 
-/** Each token is enclosed in spaces. The result is cached. */
+/**
+ * Each token is enclosed in spaces. Adjacent numbers follow, joined and without
+ * spaces, as a partial match for a postcode typed without its separator.
+ */
+const createSearchText = (item: SavedItem): string => {
+  const text = normalizeSearchText(getSearchableFields(item).join(' '));
+  const numberSequences = text.match(/\d+( \d+)+/g) ?? [];
+  return [` ${text} `, ...numberSequences.map(joinAdjacentNumbers)].join('|');
+};
+
+/** The result is cached. */
 export const getSearchText = (item: SavedItem): string => {
   let text = searchTexts.get(item);
   if (text === undefined) {
-    text = ` ${normalizeSearchText(getSearchableFields(item).join(' '))} `;
+    text = createSearchText(item);
     searchTexts.set(item, text);
   }
   return text;

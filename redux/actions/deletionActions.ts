@@ -1,4 +1,5 @@
 import {isBookmark, type SavedItem} from '../../models/savedItem';
+import {setDestination} from '../slices/arSlice';
 import {bookmarksSlice} from '../slices/bookmarksSlice';
 import {setDeletions} from '../slices/deletionsSlice';
 import {memosSlice} from '../slices/memosSlice';
@@ -20,8 +21,14 @@ export const deleteItem =
         await services.memoStore.removeRecord(item.id);
         dispatch(memosSlice.actions.removeRecord(item.id));
       }
+      const {ar, deletions} = getState();
+      if (
+        ar.destination?.kind === 'memo' &&
+        ar.destination.memoId === item.id
+      ) {
+        dispatch(setDestination(null));
+      }
       const nowMs = services.clock.getTimeMs();
-      const {deletions} = getState();
       const earlierItems =
         nowMs - deletions.lastDeletedAtMs <= undoWindowMs
           ? deletions.items.filter(({id}) => id !== item.id)

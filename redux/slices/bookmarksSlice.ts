@@ -26,9 +26,13 @@ export const selectBookmarksByAddressPointId = createSelector(
   },
 );
 
-export const selectBookmarkForAddress = (
-  state: RootState,
-  address: Address,
-  addressPointId?: string,
-): Bookmark | undefined =>
-  findBookmarkForAddress(selectAllBookmarks(state), address, addressPointId);
+/** Memoized for each `address` object, so a save reuses the lookup of the button that starts it. */
+export const selectBookmarkForAddress = createSelector(
+  [
+    selectAllBookmarks,
+    (_state: RootState, address: Address) => address,
+    (_state: RootState, _address: Address, addressPointId?: string) =>
+      addressPointId,
+  ],
+  findBookmarkForAddress,
+);

@@ -96,6 +96,20 @@ captureState('saved-export', async ({app, page}) => {
 
 captureState('editor-bookmark', openBookmarkEditor);
 
+captureState(
+  'editor-keyboard',
+  async ({app, page}) => {
+    await openBookmarkEditor({app, page});
+    await app.setPhoneSize('medium', {isKeyboardOpen: true});
+    await page.getByRole('textbox').focus();
+    // A browser emits no keyboard event, on which the editor scrolls to its form.
+    await page
+      .getByText('Note', {exact: true})
+      .evaluate(label => label.parentElement.scrollIntoView());
+  },
+  {isKeyboardOpen: true},
+);
+
 captureState('editor-free-mode', fixtures =>
   openBookmarkEditor(fixtures, {trialAgeDays: 31}),
 );

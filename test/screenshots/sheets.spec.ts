@@ -59,6 +59,12 @@ captureState('memo-empty', fixtures => openMemoSheet(fixtures, ''));
 
 captureState('memo-typed', fixtures => openMemoSheet(fixtures, 'Gate code 12'));
 
+captureState(
+  'memo-keyboard',
+  fixtures => openMemoSheet(fixtures, 'Gate code 12'),
+  {isKeyboardOpen: true},
+);
+
 captureState('memo-at-limit', fixtures =>
   openMemoSheet(fixtures, 'Ring the side bell. '.repeat(25)),
 );
