@@ -2,20 +2,30 @@ import {useEffect, useState, type RefObject} from 'react';
 import {Image, Platform} from 'react-native';
 import type {CameraHandle} from '../../../services/interfaces/arCamera';
 
-const BLUR_RADIUS_DP = 12;
+/** The Gaussian's standard deviation, as in CSS `blur()`. */
+const BLUR_SIGMA_DP = 12;
 
 type BlurredStill =
   | {status: 'none' | 'failed'}
   | {status: 'ok'; uri: string; blurRadius: number};
 
-/** Android takes `blurRadius` in dp, and iOS in pixels of the image. */
 const getBlurRadius = async (
   uri: string,
   viewHeight: number,
-): Promise<number> =>
-  Platform.OS === 'ios'
-    ? (BLUR_RADIUS_DP * (await Image.getSize(uri)).height) / viewHeight
-    : BLUR_RADIUS_DP;
+): Promise<number> => {
+  switch (Platform.OS) {
+    case 'ios':
+      // The standard deviation is half of `blurRadius`, in pixels of the image.
+      return (
+        (2 * BLUR_SIGMA_DP * (await Image.getSize(uri)).height) / viewHeight
+      );
+    case 'android':
+      // Two passes of a box filter that is `blurRadius` dp wide.
+      return Math.sqrt(6) * BLUR_SIGMA_DP;
+    default:
+      return BLUR_SIGMA_DP;
+  }
+};
 
 /** Takes one still while `isNeeded`. Neither platform can blur the live preview. */
 export const useBlurredStill = (
