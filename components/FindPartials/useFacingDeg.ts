@@ -1,34 +1,33 @@
-import {useEffect, useState} from 'react';
 import {getAngleDifferenceDeg} from '../../domain/geo/angles';
 import {getCameraAxes, getFacingDeg} from '../../domain/geo/orientation';
 import {useIsAppVisible} from '../../utils/useIsAppVisible';
+import {
+  useOrientationResult,
+  type OrientationReducer,
+} from '../ArPartials/hooks/useOrientationResult';
 import {useOrientation} from '../Reusable/useOrientation';
 
-const SAMPLE_INTERVAL_MS = 250;
-/** Smaller turns are a shaking hand, and do not render the list again. */
+/** Smaller turns are hand tremor, and do not render the list again. */
 const MIN_TURN_DEG = 8;
 
-/** The direction that the user faces; null without a compass. The caller must render `sensorElement`. */
+const updateFacingDeg: OrientationReducer<number> = (sample, previousDeg) => {
+  const facingDeg = getFacingDeg(getCameraAxes(sample));
+  return previousDeg !== null &&
+    Math.abs(getAngleDifferenceDeg(previousDeg, facingDeg)) < MIN_TURN_DEG
+    ? previousDeg
+    : facingDeg;
+};
+
+/** The direction that the user faces; null without a reliable compass. The caller must render `sensorElement`. */
 export const useFacingDeg = (initialDeg: number | null) => {
-  const {orientation, sensorElement} = useOrientation(useIsAppVisible());
-  const [facingDeg, setFacingDeg] = useState(initialDeg);
+  const {orientation, tracking, sensorElement} = useOrientation(
+    useIsAppVisible(),
+  );
+  const latestDeg =
+    useOrientationResult(orientation, updateFacingDeg) ?? initialDeg;
 
-  useEffect(() => {
-    const interval = setInterval(() => {
-      const sample = orientation.get();
-      if (!sample) {
-        return;
-      }
-      const sampleDeg = getFacingDeg(getCameraAxes(sample));
-      if (
-        facingDeg === null ||
-        Math.abs(getAngleDifferenceDeg(facingDeg, sampleDeg)) >= MIN_TURN_DEG
-      ) {
-        setFacingDeg(sampleDeg);
-      }
-    }, SAMPLE_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [orientation, facingDeg]);
-
-  return {facingDeg, sensorElement};
+  return {
+    facingDeg: tracking.status === 'failed' ? null : latestDeg,
+    sensorElement,
+  };
 };

@@ -4,6 +4,7 @@ import {
   buildTile,
   offsetFromOrigin,
 } from '../../test/builders';
+import {createFakeCamera} from '../../test/fakes/fakeCamera';
 import {createFakeServices} from '../../test/fakes/fakeServices';
 import {createFakeTileSources} from '../../test/fakes/fakeTileSources';
 import {pressButton, renderSheet} from '../../test/renderWithItems';
@@ -50,6 +51,27 @@ test('gives the distance alone without a compass', async () => {
 
   expect(
     await screen.findByRole('button', {name: '17 Linden Street, 12 m'}),
+  ).toBeOnTheScreen();
+});
+
+test('gives the distance alone while the compass is disturbed', async () => {
+  const camera = createFakeCamera({
+    tracking: {status: 'failed', reason: 'magneticDisturbance'},
+  });
+  await renderFind([buildPointAhead()], 0, {camera});
+
+  expect(
+    await screen.findByRole('button', {name: '17 Linden Street, 12 m'}),
+  ).toBeOnTheScreen();
+});
+
+test('asks for precise location instead of listing numbers around an approximate one', async () => {
+  const {permissions} = createFakeServices();
+  permissions.checkLocation.mockResolvedValue('approximate');
+  await renderFind([buildPointAhead()], 0, {permissions});
+
+  expect(
+    await screen.findByRole('button', {name: 'Use precise location'}),
   ).toBeOnTheScreen();
 });
 

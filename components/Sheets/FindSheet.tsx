@@ -32,7 +32,8 @@ const FindSheet = ({request}: FindSheetProps) => {
   const {query, setQuery, outcome} = useAddressSearch(scene, position);
 
   const renderContent = () => {
-    if (!position && locationProblem) {
+    // An approximate position would list the numbers of another street.
+    if (locationProblem) {
       return <FindStatus status="noLocation" problem={locationProblem} />;
     }
     if (!position) {

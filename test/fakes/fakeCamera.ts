@@ -1,10 +1,19 @@
 import {useEffect, useImperativeHandle} from 'react';
 import {createOrientation} from '../../domain/geo/orientation';
-import type {ArCamera} from '../../services/interfaces/arCamera';
+import type {
+  ArCamera,
+  CameraState,
+  TrackingState,
+} from '../../services/interfaces/arCamera';
 import {createObservable} from '../../utils/observable';
 
-/** A running camera. It is level and faces north until `orientationSample` is set. */
-export const createFakeCamera = () => {
+type FakeCameraOptions = {cameraState?: CameraState; tracking?: TrackingState};
+
+/** It is level and faces north until `orientationSample` is set. */
+export const createFakeCamera = ({
+  cameraState = {status: 'running', focalLengthRatio: 0.75, hasTorch: true},
+  tracking = {status: 'ok'},
+}: FakeCameraOptions = {}) => {
   const orientationSample = createObservable(createOrientation(0, 0));
   const hardware = {
     isCameraActive: false,
@@ -22,11 +31,7 @@ export const createFakeCamera = () => {
       takeStill: async () => 'file:///still.jpg',
     }));
     useEffect(() => {
-      onStateChange({
-        status: 'running',
-        focalLengthRatio: 0.75,
-        hasTorch: true,
-      });
+      onStateChange(cameraState);
     }, [onStateChange]);
     useEffect(() => {
       Object.assign(hardware, {isCameraActive: isActive, isTorchOn});
@@ -43,7 +48,7 @@ export const createFakeCamera = () => {
       const unsubscribe = orientationSample.subscribe(emitSample);
       hardware.isSensorActive = true;
       emitSample();
-      onTrackingChange({status: 'ok'});
+      onTrackingChange(tracking);
       return () => {
         hardware.isSensorActive = false;
         unsubscribe();
