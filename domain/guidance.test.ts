@@ -2,17 +2,14 @@ import {offsetFromOrigin, ORIGIN} from '../test/builders';
 import {createViewerPose} from './geo/markerPlacement';
 import {createOrientation} from './geo/orientation';
 import {createViewport} from './geo/projection';
-import {computeGuidance} from './guidance';
+import {detectArrival, getRelativeBearing} from './guidance';
 
-/** Guidance to a door `distanceM` north of the user. */
-const guideNorth = (
-  {distanceM = 50, headingDeg = 0, pitchDeg = 0},
-  previous = null,
-) =>
-  computeGuidance(
+/** For a door 50 m north of the user. */
+const getDoorBearing = ({headingDeg = 0, pitchDeg = 0}, previous = null) =>
+  getRelativeBearing(
     createViewerPose(createOrientation(headingDeg, pitchDeg), ORIGIN, 1.5),
     createViewport(390, 760, 0.75),
-    {...offsetFromOrigin(0, distanceM), heightM: 2.3},
+    {...offsetFromOrigin(0, 50), heightM: 2.3},
     previous,
   );
 
@@ -24,31 +21,32 @@ test.each([
   [{pitchDeg: -90}, 'top'],
   [{pitchDeg: 60}, 'bottom'],
 ])('with the camera at %j the edge is %s', (pose, expected) => {
-  expect(guideNorth(pose).edge).toBe(expected);
+  expect(getDoorBearing(pose).edge).toBe(expected);
 });
 
-test('gives the distance and the side', () => {
-  expect(guideNorth({distanceM: 52, headingDeg: 270})).toMatchObject({
-    distanceM: 52,
-    direction: 'right',
-  });
-});
-
-test.each([
-  [8, true],
-  [9, false],
-])('approaching at %d m, hasArrived is %s', (distanceM, expected) => {
-  expect(guideNorth({distanceM}).hasArrived).toBe(expected);
-});
-
-test('stays arrived when the position drifts to 12 m', () => {
-  expect(
-    guideNorth({distanceM: 12}, guideNorth({distanceM: 7})).hasArrived,
-  ).toBe(true);
+test('facing west, a door to the north is on the right', () => {
+  expect(getDoorBearing({headingDeg: 270}).direction).toBe('right');
 });
 
 test('stays aimed when the heading drifts by 7°', () => {
   expect(
-    guideNorth({headingDeg: 7}, guideNorth({headingDeg: 0})).isAimedAt,
+    getDoorBearing({headingDeg: 7}, getDoorBearing({headingDeg: 0})).isAimedAt,
+  ).toBe(true);
+});
+
+test.each([
+  [{distanceM: 8, accuracyM: 4, isTarget: false}, true],
+  [{distanceM: 9, accuracyM: 4, isTarget: false}, false],
+  [{distanceM: 15, accuracyM: 4, isTarget: true}, true],
+  [{distanceM: 16, accuracyM: 4, isTarget: true}, false],
+  [{distanceM: 3, accuracyM: 20, isTarget: false}, true],
+  [{distanceM: 3, accuracyM: 21, isTarget: false}, false],
+])('approaching with %j, the arrival is %s', (input, expected) => {
+  expect(detectArrival(input, false)).toBe(expected);
+});
+
+test('stays arrived when the position drifts to 12 m', () => {
+  expect(
+    detectArrival({distanceM: 12, accuracyM: 4, isTarget: false}, true),
   ).toBe(true);
 });

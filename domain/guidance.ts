@@ -4,7 +4,6 @@ import {
   radiansToDegrees,
 } from './geo/angles';
 import {getRelativeDirection, type RelativeDirection} from './geo/direction';
-import {getDistanceM} from './geo/geodesy';
 import {toLocalPoint} from './geo/localFrame';
 import {
   getMarkerPlacement,
@@ -16,6 +15,10 @@ import type {Viewport} from './geo/projection';
 
 /** From the pavement to a door behind a small front garden. */
 const ARRIVAL_DISTANCE_M = 8;
+/** From the opposite pavement, with the reticle on the destination. */
+const TARGETED_ARRIVAL_DISTANCE_M = 15;
+/** A less accurate fix would announce the arrival at another door. */
+const MAX_ARRIVAL_ACCURACY_M = 20;
 const AIMED_ANGLE_DEG = 5;
 
 /** A state ends at twice the limit that began it, so that sensor noise does not repeat it. */
@@ -23,14 +26,12 @@ const HYSTERESIS_FACTOR = 2;
 
 export type ScreenEdge = 'left' | 'right' | 'top' | 'bottom';
 
-export type Guidance = {
-  /** In whole metres. */
-  distanceM: number;
+/** Where the destination lies, as the user sees it. */
+export type RelativeBearing = {
   direction: RelativeDirection;
   /** The edge beyond which the destination lies; null while it is on screen. */
   edge: ScreenEdge | null;
   isAimedAt: boolean;
-  hasArrived: boolean;
 };
 
 const getScreenEdge = (
@@ -64,19 +65,17 @@ const getScreenEdge = (
 const isWithinLimit = (value: number, limit: number, wasWithin = false) =>
   value <= (wasWithin ? HYSTERESIS_FACTOR * limit : limit);
 
-export const computeGuidance = (
+export const getRelativeBearing = (
   pose: ViewerPose,
   viewport: Viewport,
   anchor: MarkerAnchor,
-  previous: Guidance | null,
-): Guidance => {
+  previous: RelativeBearing | null,
+): RelativeBearing => {
   const {east, north} = toLocalPoint(pose.frame, anchor);
   const bearingDeg = getVectorBearingDeg(east, north);
   const facingDeg = getFacingDeg(pose.axes);
   const turnDeg = getAngleDifferenceDeg(facingDeg, bearingDeg);
-  const distanceM = Math.round(getDistanceM(pose.frame.origin, anchor));
   return {
-    distanceM,
     direction: getRelativeDirection(facingDeg, bearingDeg),
     edge: getScreenEdge(pose, viewport, anchor, turnDeg),
     isAimedAt: isWithinLimit(
@@ -84,10 +83,17 @@ export const computeGuidance = (
       AIMED_ANGLE_DEG,
       previous?.isAimedAt,
     ),
-    hasArrived: isWithinLimit(
-      distanceM,
-      ARRIVAL_DISTANCE_M,
-      previous?.hasArrived,
-    ),
   };
+};
+
+type ArrivalInput = {distanceM: number; accuracyM: number; isTarget: boolean};
+
+export const detectArrival = (
+  {distanceM, accuracyM, isTarget}: ArrivalInput,
+  hadArrived: boolean,
+): boolean => {
+  const isNear =
+    isWithinLimit(distanceM, ARRIVAL_DISTANCE_M, hadArrived) ||
+    (isTarget && distanceM <= TARGETED_ARRIVAL_DISTANCE_M);
+  return isNear && isWithinLimit(accuracyM, MAX_ARRIVAL_ACCURACY_M, hadArrived);
 };

@@ -8,7 +8,9 @@ import {
 import {Profiler} from 'react';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import App from '../App';
+import {projectAlongHeading} from '../domain/geo/geodesy';
 import {createOrientation} from '../domain/geo/orientation';
+import {getTileBounds} from '../domain/geo/tiles';
 import {
   buildAddressPoint,
   buildTile,
@@ -36,7 +38,11 @@ const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Renders the app facing HOUSE, with one fix and no further ones. */
-const renderArView = async ({points = [HOUSE], records = []} = {}) => {
+const renderArView = async ({
+  points = [HOUSE],
+  records = [],
+  ...overrides
+} = {}) => {
   const camera = createFakeCamera();
   camera.orientationSample.setValue(createOrientation(0, HOUSE_PITCH_DEG));
   const sources = createFakeTileSources();
@@ -50,6 +56,7 @@ const renderArView = async ({points = [HOUSE], records = []} = {}) => {
       ...buildReturningUserRows(Date.now()),
       ...buildRecordRows(records),
     }),
+    ...overrides,
   });
   const onRender = jest.fn();
   render(
@@ -126,6 +133,55 @@ test('the geocoder supplies the target where no address is mapped', async () => 
     await within(screen.getByTestId('target-card')).findByText(
       '6 Orchard Lane',
     ),
+  ).toBeOnTheScreen();
+});
+
+test('the banner keeps loading while the tile is pending and the geocoder has failed', async () => {
+  const {sharedCache, services} = createFakeTileSources();
+  sharedCache.mockReturnValue(new Promise(() => {}));
+  const geocoder = {reverse: () => Promise.reject(new Error('Offline'))};
+  await renderArView({...services, geocoder});
+
+  await advanceTime(4000);
+
+  expect(screen.getByText('Loading addresses…')).toBeOnTheScreen();
+});
+
+test("without the user's own tile, only the near addresses of the next tile have labels", async () => {
+  const border = {...ORIGIN, lat: getTileBounds(HOUSE.tileKey).north};
+  const position = projectAlongHeading(border, 180, 10);
+  const points = [
+    buildAddressPoint({
+      houseNumber: '1',
+      ...projectAlongHeading(position, 350, 20),
+    }),
+    buildAddressPoint({
+      houseNumber: '2',
+      ...projectAlongHeading(position, 10, 70),
+    }),
+  ];
+  const {sharedCache, overpass, services} = createFakeTileSources();
+  sharedCache.mockImplementation(tileKey =>
+    tileKey === points[0].tileKey ? buildTile({tileKey, points}) : 404,
+  );
+  overpass.mockReturnValue(504);
+  const watchPosition = onFix => {
+    onFix({...position, accuracyM: 4, timestampMs: Date.now()});
+    return () => {};
+  };
+
+  await renderArView({...services, location: {watchPosition}});
+
+  expect(screen.getByLabelText(/^Number/)).toHaveTextContent('1');
+});
+
+test('with large text the target card shows the number on a plate', async () => {
+  const {systemSettings} = await renderArView();
+
+  act(() => systemSettings.fontScale.setValue(2));
+
+  expect(
+    within(screen.getByTestId('target-card')).getByText('17'),
   ).toBeOnTheScreen();
 });
 

@@ -1,16 +1,17 @@
-import {useEffect, type RefObject} from 'react';
+import type {RefObject} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
-import {useServices} from '../../context/ServicesContext';
 import {usePositionState} from '../../context/usePosition';
 import type {Viewport} from '../../domain/geo/projection';
 import type {Stage} from '../../domain/pipeline';
 import type {Orientation} from '../../models/sensors';
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
 import type {CameraHandle} from '../../services/interfaces/arCamera';
+import {useLatestCallback} from '../../utils/useLatestCallback';
 import {usePaidAction} from '../PaywallPartials/usePaidAction';
 import PhotoComposer from './capture/PhotoComposer';
 import ShutterFlash from './capture/ShutterFlash';
 import {usePhotoCapture} from './capture/usePhotoCapture';
+import {useArFeedback} from './hooks/useArFeedback';
 import {useArSheets} from './hooks/useArSheets';
 import {useGuidance} from './hooks/useGuidance';
 import {useLabels} from './hooks/useLabels';
@@ -28,6 +29,9 @@ type ArOverlayProps = {
   orientation: SharedValue<Orientation | null>;
   viewport: Viewport;
   trackingStage: Stage;
+  isCompassReliable: boolean;
+  /** Draws nothing, but still signals the arrival. */
+  isPaused: boolean;
   measuredDistanceM: number | null;
   /** Null with full access. */
   remainingSeconds: number | null;
@@ -41,59 +45,66 @@ const ArOverlay = ({
   orientation,
   viewport,
   trackingStage,
+  isCompassReliable,
+  isPaused,
   measuredDistanceM,
   remainingSeconds,
   torch,
 }: ArOverlayProps) => {
-  const {haptics} = useServices();
   const runPaidAction = usePaidAction();
   const positionState = usePositionState();
   const isPrecise = useStoreSelector(
     state => state.permissions.location === 'granted',
   );
-  const isSheetOpen = useStoreSelector(state => state.sheet.isOpen);
-  // An approximate position or a disturbed compass would put numbers on the wrong houses.
-  const fix =
-    positionState.status === 'ok' && isPrecise && trackingStage.status === 'ok'
-      ? positionState
-      : null;
+  const fix = positionState.status === 'ok' && isPrecise ? positionState : null;
+  // A disturbed compass would put numbers on the wrong houses.
+  const trackedFix = trackingStage.status === 'ok' && !isPaused ? fix : null;
 
-  const target = useTarget(orientation, fix, measuredDistanceM);
-  const labels = useLabels(orientation, fix, viewport, target);
-  const guidance = useGuidance(orientation, fix, viewport);
+  const target = useTarget(orientation, trackedFix, measuredDistanceM);
+  const targetId = target?.point?.id;
+  const address = target && target.address;
+  const labels = useLabels(orientation, trackedFix, viewport, target);
+  const guidance = useGuidance({
+    orientation,
+    isCompassReliable,
+    fix,
+    viewport,
+    targetId,
+  });
+  useArFeedback(targetId, guidance);
+
   const {openAddressDetail, openMemoSheet} = useArSheets(
     orientation,
-    fix,
+    trackedFix,
     viewport,
     target,
   );
   const {photo, isCapturing, savePhoto} = usePhotoCapture(
     camera,
     orientation,
-    fix && fix.position,
+    trackedFix && trackedFix.position,
     labels,
   );
-  const address = target && target.address;
+  const openTargetDetail = useLatestCallback(
+    () => address && openAddressDetail(address),
+  );
+  const capturePhoto = useLatestCallback(() =>
+    runPaidAction(() => savePhoto(address)),
+  );
 
-  const visibleTargetId = isSheetOpen ? undefined : target?.point?.id;
-  useEffect(() => {
-    if (visibleTargetId) {
-      haptics.playTick();
-    }
-  }, [visibleTargetId, haptics]);
-
+  if (isPaused) {
+    return null;
+  }
   return (
     <>
       <ArSurface onLongPress={openMemoSheet}>
-        <Reticle
-          onPress={address ? () => openAddressDetail(address) : undefined}
-        />
-        {fix && (
+        {trackedFix && (
           <MarkerLayer
             orientation={orientation}
-            position={fix.position}
+            position={trackedFix.position}
             viewport={viewport}>
-            <MemoMarkers position={fix.position} />
+            <MemoMarkers position={trackedFix.position} />
+            <Reticle disabled={!address} onPress={openTargetDetail} />
             <LabelMarkers labels={labels} onPress={openAddressDetail} />
             {guidance && (
               <DestinationMarker
@@ -103,19 +114,21 @@ const ArOverlay = ({
             )}
           </MarkerLayer>
         )}
+        {!fix && trackingStage.status === 'ok' && (
+          <Reticle disabled onPress={openTargetDetail} />
+        )}
       </ArSurface>
       <ArPanels
         orientation={orientation}
+        position={fix && fix.position}
         trackingStage={trackingStage}
         target={target}
         guidance={guidance}
         remainingSeconds={remainingSeconds}
         torch={torch}
         onAddressPress={openAddressDetail}
-        onMemo={() =>
-          openMemoSheet({x: viewport.width / 2, y: viewport.height / 2})
-        }
-        onCapture={() => runPaidAction(() => savePhoto(address))}
+        onMemo={openMemoSheet}
+        onCapture={capturePhoto}
       />
       {photo && <PhotoComposer photo={photo} viewport={viewport} />}
       {isCapturing && <ShutterFlash />}

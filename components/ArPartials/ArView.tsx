@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {CAMERA_THEME, ThemeContext} from '../../context/ThemeContext';
 import {
@@ -20,10 +20,12 @@ import SubscribeOverlay from '../PaywallPartials/SubscribeOverlay';
 import {useFreeArTime} from '../PaywallPartials/useFreeArTime';
 import {useOrientation} from '../Reusable/useOrientation';
 import ArOverlay from './ArOverlay';
+import CameraFailureNotice from './CameraFailureNotice';
 import {useBlurredStill} from './hooks/useBlurredStill';
 import {useIsIdle} from './hooks/useIsIdle';
 import {useKeepAwake} from './hooks/useKeepAwake';
 import {useMeasuredDistance} from './hooks/useMeasuredDistance';
+import MemoSheetAvoidingView from './MemoSheetAvoidingView';
 import PausedNotice from './PausedNotice';
 
 const getTrackingStage = (
@@ -87,9 +89,17 @@ const ArView = ({width, height}: ArViewProps) => {
     () => createViewport(width, height, focalLengthRatio),
     [width, height, focalLengthRatio],
   );
+  const hasTorch = isRunning && cameraState.hasTorch;
+  const torch = useMemo(
+    () =>
+      hasTorch
+        ? {isOn: isTorchOn, onToggle: () => setIsTorchOn(!isTorchOn)}
+        : null,
+    [hasTorch, isTorchOn],
+  );
 
   return (
-    <>
+    <MemoSheetAvoidingView height={height}>
       <Preview
         ref={camera}
         isActive={isCameraActive}
@@ -99,28 +109,21 @@ const ArView = ({width, height}: ArViewProps) => {
       />
       {!isTimeUp && sensorElement}
       <ThemeContext value={CAMERA_THEME}>
-        {/* It stays mounted while paused, so that guidance can still signal the arrival. */}
+        {cameraState.status === 'failed' && !isTimeUp && (
+          <CameraFailureNotice />
+        )}
         {isVisible && !isTimeUp && (
-          <View
-            style={StyleSheet.absoluteFill}
-            aria-hidden={isIdle}
-            collapsable={false}>
-            <ArOverlay
-              camera={camera}
-              orientation={orientation}
-              viewport={viewport}
-              trackingStage={
-                isIdle ? tracking : getTrackingStage(cameraState, tracking)
-              }
-              measuredDistanceM={measuredDistanceM}
-              remainingSeconds={remainingSeconds}
-              torch={
-                isRunning && cameraState.hasTorch
-                  ? {isOn: isTorchOn, onToggle: () => setIsTorchOn(!isTorchOn)}
-                  : null
-              }
-            />
-          </View>
+          <ArOverlay
+            camera={camera}
+            orientation={orientation}
+            viewport={viewport}
+            trackingStage={getTrackingStage(cameraState, tracking)}
+            isCompassReliable={tracking.status === 'ok'}
+            isPaused={isIdle}
+            measuredDistanceM={measuredDistanceM}
+            remainingSeconds={remainingSeconds}
+            torch={torch}
+          />
         )}
         {isIdle && !isTimeUp && <PausedNotice />}
       </ThemeContext>
@@ -134,7 +137,7 @@ const ArView = ({width, height}: ArViewProps) => {
         />
       )}
       {isTimeUp && <SubscribeOverlay />}
-    </>
+    </MemoSheetAvoidingView>
   );
 };
 

@@ -46,19 +46,22 @@ export const useArSheets = (
     );
   });
 
-  const openMemoSheet = useLatestCallback((screenPoint: ScreenPoint) => {
-    const sample = orientation.get();
-    if (fix && sample) {
-      const headingDeg = getScreenPointBearingDeg(
-        getCameraAxes(sample),
-        viewport,
-        screenPoint,
-      );
-      runPaidAction(() =>
-        dispatch(openSheet({kind: 'memo', origin: fix.position, headingDeg})),
-      );
-    }
-  });
+  const center = {x: viewport.width / 2, y: viewport.height / 2};
+  const openMemoSheet = useLatestCallback(
+    (screenPoint: ScreenPoint = center) => {
+      const sample = orientation.get();
+      if (fix && sample) {
+        const headingDeg = getScreenPointBearingDeg(
+          getCameraAxes(sample),
+          viewport,
+          screenPoint,
+        );
+        runPaidAction(() =>
+          dispatch(openSheet({kind: 'memo', origin: fix.position, headingDeg})),
+        );
+      }
+    },
+  );
 
   return {openAddressDetail, openMemoSheet};
 };

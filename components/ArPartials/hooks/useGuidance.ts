@@ -1,23 +1,26 @@
-import {useCallback, useEffect, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
+import {useCallback, useMemo, useState} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
-import {useServices} from '../../../context/ServicesContext';
 import {useNearbyScene} from '../../../context/useNearbyScene';
 import {getAddressTitle} from '../../../domain/address/addressText';
+import {getDistanceM} from '../../../domain/geo/geodesy';
 import {toCoordinates} from '../../../domain/geo/localFrame';
 import {
   createViewerPose,
   type MarkerAnchor,
 } from '../../../domain/geo/markerPlacement';
 import type {Viewport} from '../../../domain/geo/projection';
-import {computeGuidance, type Guidance} from '../../../domain/guidance';
+import {
+  detectArrival,
+  getRelativeBearing,
+  type RelativeBearing,
+} from '../../../domain/guidance';
 import type {Scene} from '../../../domain/scene/buildScene';
 import {getAddressAnchor} from '../../../domain/scene/sceneQueries';
 import type {Coordinates} from '../../../models/coordinates';
 import type {Destination} from '../../../models/destination';
 import type {Orientation} from '../../../models/sensors';
 import {useStoreSelector} from '../../../redux/hooks/storeHooks';
+import {selectDestinationPointId} from '../../../redux/slices/arSlice';
 import type {FilteredFix} from '../../../services/location/positionTracker';
 import {
   useOrientationResult,
@@ -26,10 +29,23 @@ import {
 
 const DESTINATION_HEIGHT_M = 2.3;
 
-export type ActiveGuidance = Guidance & {
+export type Guidance = {
   destination: Destination;
   title: string;
   anchor: MarkerAnchor;
+  /** In whole metres. Null without a fix. */
+  distanceM: number | null;
+  /** Null without a fix or a reliable compass. */
+  bearing: RelativeBearing | null;
+  hasArrived: boolean;
+};
+
+type GuidanceInput = {
+  orientation: SharedValue<Orientation | null>;
+  isCompassReliable: boolean;
+  fix: FilteredFix | null;
+  viewport: Viewport;
+  targetId?: string;
 };
 
 const getDestinationPosition = (
@@ -51,67 +67,57 @@ const getDestinationTitle = (destination: Destination): string =>
     ? destination.text
     : getAddressTitle(destination.address);
 
-/** Follows the chosen destination, and signals aiming at it and arriving. */
-export const useGuidance = (
-  orientation: SharedValue<Orientation | null>,
-  fix: FilteredFix | null,
-  viewport: Viewport,
-): ActiveGuidance | null => {
-  const {t} = useTranslation();
-  const {haptics} = useServices();
+/** Null without a destination. It needs no camera, and gives as much as the sensors allow. */
+export const useGuidance = ({
+  orientation,
+  isCompassReliable,
+  fix,
+  viewport,
+  targetId,
+}: GuidanceInput): Guidance | null => {
   const {scene} = useNearbyScene();
   const destination = useStoreSelector(state => state.ar.destination);
+  const isTarget = useStoreSelector(selectDestinationPointId) === targetId;
   const eyeHeightM = useStoreSelector(state => state.settings.eyeHeightM);
-  const title = destination ? getDestinationTitle(destination) : '';
+  const [reachedDestination, setReachedDestination] =
+    useState<Destination | null>(null);
 
   const anchor = useMemo(() => {
-    const position = destination && getDestinationPosition(destination, scene);
-    return (
-      position && {
-        lat: position.lat,
-        lng: position.lng,
-        heightM: DESTINATION_HEIGHT_M,
-      }
-    );
+    if (!destination) {
+      return null;
+    }
+    const {lat, lng} = getDestinationPosition(destination, scene);
+    return {lat, lng, heightM: DESTINATION_HEIGHT_M};
   }, [destination, scene]);
 
-  const updateGuidance = useCallback<OrientationReducer<ActiveGuidance>>(
+  const updateBearing = useCallback<OrientationReducer<RelativeBearing>>(
     (sample, previous) => {
-      if (!fix || !destination || !anchor) {
+      if (!fix || !anchor || !isCompassReliable) {
         return null;
       }
       const pose = createViewerPose(sample, fix.position, eyeHeightM);
-      const guidance = computeGuidance(
-        pose,
-        viewport,
-        anchor,
-        previous?.destination === destination ? previous : null,
-      );
-      return {...guidance, destination, title, anchor};
+      return getRelativeBearing(pose, viewport, anchor, previous);
     },
-    [fix, destination, title, anchor, eyeHeightM, viewport],
+    [fix, anchor, isCompassReliable, eyeHeightM, viewport],
   );
-  const guidance = useOrientationResult(orientation, updateGuidance);
-  const aimedTitle = guidance?.isAimedAt && guidance.title;
-  const arrivedTitle = guidance?.hasArrived && guidance.title;
+  const bearing = useOrientationResult(orientation, updateBearing);
 
-  useEffect(() => {
-    if (aimedTitle) {
-      haptics.playTick();
-      AccessibilityInfo.announceForAccessibility(
-        t('camera.guidance.aimedAnnouncement', {destination: aimedTitle}),
-      );
+  const distanceM =
+    fix && anchor && Math.round(getDistanceM(fix.position, anchor));
+  const hadArrived = destination !== null && destination === reachedDestination;
+  const hasArrived =
+    fix !== null &&
+    distanceM !== null &&
+    detectArrival({distanceM, accuracyM: fix.accuracyM, isTarget}, hadArrived);
+  if (hasArrived !== hadArrived) {
+    setReachedDestination(hasArrived ? destination : null);
+  }
+
+  return useMemo(() => {
+    if (!destination || !anchor) {
+      return null;
     }
-  }, [aimedTitle, haptics, t]);
-
-  useEffect(() => {
-    if (arrivedTitle) {
-      haptics.playSuccess();
-      AccessibilityInfo.announceForAccessibility(
-        t('camera.guidance.arrivedAnnouncement', {destination: arrivedTitle}),
-      );
-    }
-  }, [arrivedTitle, haptics, t]);
-
-  return guidance;
+    const title = getDestinationTitle(destination);
+    return {destination, title, anchor, distanceM, bearing, hasArrived};
+  }, [destination, anchor, distanceM, bearing, hasArrived]);
 };

@@ -7,6 +7,7 @@ import {getCameraAxes, getHeadingDeg} from '../../../domain/geo/orientation';
 import type {Viewport} from '../../../domain/geo/projection';
 import type {Label} from '../../../domain/labels/label';
 import {layoutLabels} from '../../../domain/labels/layoutLabels';
+import {MAX_RANGE_WITHOUT_OWN_TILE_M} from '../../../domain/rangeLimits';
 import {getLowConfidenceReasons} from '../../../domain/targeting/confidence';
 import type {AddressPoint} from '../../../models/addressPoint';
 import type {Orientation} from '../../../models/sensors';
@@ -32,10 +33,11 @@ export const useLabels = (
   viewport: Viewport,
   target: ResolvedTarget | null,
 ): ArLabel[] => {
-  const {scene} = useNearbyScene();
-  const {eyeHeightM, radiusM, maxLabels} = useStoreSelector(
-    state => state.settings,
-  );
+  const {scene, status} = useNearbyScene();
+  const settings = useStoreSelector(state => state.settings);
+  const {eyeHeightM, maxLabels} = settings;
+  const radiusM =
+    status === 'ok' ? settings.radiusM : MAX_RANGE_WITHOUT_OWN_TILE_M;
   const destinationId = useStoreSelector(selectDestinationPointId);
   const targetId = target?.point?.id ?? null;
   const isTargetLowConfidence = target?.isLowConfidence;

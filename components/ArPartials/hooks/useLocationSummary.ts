@@ -40,7 +40,7 @@ export const useLocationSummary = (position: Coordinates | null) => {
 
   return {
     address: geocoding.status === 'ok' ? geocoding.point : mappedAddress,
-    hasGeocoderFailed,
+    isAddressUnavailable: hasGeocoderFailed && status !== 'waiting',
     dataStage: getDataStage(status, hasGeocoderFailed),
     labelsStage,
   };

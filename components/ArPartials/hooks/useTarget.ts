@@ -1,13 +1,15 @@
 import isDeepEqual from 'fast-deep-equal';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useGeocodedAddress} from '../../../context/useGeocodedAddress';
 import {useNearbyScene} from '../../../context/useNearbyScene';
+import {getPlateText} from '../../../domain/address/addressText';
 import {
   getCameraAxes,
   getHeadingDeg,
   getPitchDeg,
 } from '../../../domain/geo/orientation';
+import {MAX_RANGE_WITHOUT_OWN_TILE_M} from '../../../domain/rangeLimits';
 import {getLowConfidenceReasons} from '../../../domain/targeting/confidence';
 import {selectTarget} from '../../../domain/targeting/selectTarget';
 import type {AddressPoint} from '../../../models/addressPoint';
@@ -62,7 +64,7 @@ export const useTarget = (
   fix: FilteredFix | null,
   measuredDistanceM: number | null,
 ): ResolvedTarget | null => {
-  const {scene} = useNearbyScene();
+  const {scene, status} = useNearbyScene();
   const eyeHeightM = useStoreSelector(state => state.settings.eyeHeightM);
   const manualDistanceM = useStoreSelector(({ar}) =>
     ar.ranging === 'manual' ? ar.manualDistanceM : null,
@@ -82,9 +84,13 @@ export const useTarget = (
         measuredDistanceM,
         manualDistanceM,
       };
-      return selectTarget(scene, aim, previousTarget);
+      const nextTarget = selectTarget(scene, aim, previousTarget);
+      const isViewKnown =
+        status === 'ok' ||
+        nextTarget.range.distanceM <= MAX_RANGE_WITHOUT_OWN_TILE_M;
+      return isViewKnown ? nextTarget : selectTarget(null, aim, previousTarget);
     },
-    [scene, fix, eyeHeightM, measuredDistanceM, manualDistanceM],
+    [scene, status, fix, eyeHeightM, measuredDistanceM, manualDistanceM],
   );
   const target = useOrientationResult(
     orientation,
@@ -98,13 +104,22 @@ export const useTarget = (
       : undefined,
   );
 
-  if (!target || !fix) {
-    return null;
-  }
-  return {
-    ...target,
-    address: geocoding.status === 'ok' ? geocoding.point : target.point,
-    hasGeocoderFailed: geocoding.status === 'failed',
-    isLowConfidence: isLowConfidence(target, fix.accuracyM),
-  };
+  const geocodedPoint = geocoding.status === 'ok' ? geocoding.point : null;
+  const hasGeocoderFailed = geocoding.status === 'failed';
+
+  return useMemo(() => {
+    if (!target || !fix) {
+      return null;
+    }
+    const geocodedNumber = geocodedPoint && getPlateText(geocodedPoint);
+    return {
+      ...target,
+      address: geocodedPoint ?? target.point,
+      alternatives: target.alternatives.filter(
+        point => getPlateText(point) !== geocodedNumber,
+      ),
+      hasGeocoderFailed,
+      isLowConfidence: isLowConfidence(target, fix.accuracyM),
+    };
+  }, [target, fix, geocodedPoint, hasGeocoderFailed]);
 };

@@ -1,6 +1,7 @@
 import {useLayoutEffect} from 'react';
 import {
   Easing,
+  ReduceMotion,
   useDerivedValue,
   useSharedValue,
   withTiming,
@@ -18,7 +19,12 @@ import type {Orientation} from '../../../models/sensors';
 import {useStoreSelector} from '../../../redux/hooks/storeHooks';
 
 /** As long as the interval between fixes, so that walking looks continuous. */
-const INTERPOLATION = {duration: 1000, easing: Easing.linear};
+const INTERPOLATION = {
+  duration: 1000,
+  easing: Easing.linear,
+  // Without it the labels would jump against the moving picture.
+  reduceMotion: ReduceMotion.Never,
+};
 
 /** A longer step is a correction rather than movement, and is applied at once. */
 const MAX_INTERPOLATED_STEP_M = 15;

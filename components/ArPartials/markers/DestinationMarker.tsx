@@ -1,16 +1,16 @@
 import {getPlateText} from '../../../domain/address/addressText';
-import type {ActiveGuidance} from '../hooks/useGuidance';
+import type {Guidance} from '../hooks/useGuidance';
 import EdgeArrow from './EdgeArrow';
 import PlateMarker from './PlateMarker';
 
 type DestinationMarkerProps = {
-  guidance: ActiveGuidance;
+  guidance: Guidance;
   /** False for a destination outside the loaded tiles, or from the geocoder. */
   hasLabel: boolean;
 };
 
 const DestinationMarker = ({
-  guidance: {destination, edge, anchor},
+  guidance: {destination, bearing, anchor},
   hasLabel,
 }: DestinationMarkerProps) => {
   const plateText =
@@ -28,7 +28,7 @@ const DestinationMarker = ({
           fade="in"
         />
       )}
-      {edge && <EdgeArrow edge={edge} plateText={plateText} />}
+      {bearing?.edge && <EdgeArrow edge={bearing.edge} plateText={plateText} />}
     </>
   );
 };

@@ -2,6 +2,7 @@ import BookmarkIcon from 'lucide-static/icons/bookmark.svg';
 import BookmarkedIcon from 'lucide-static/icons/bookmark-check.svg';
 import CameraIcon from 'lucide-static/icons/camera.svg';
 import MemoIcon from 'lucide-static/icons/message-square-plus.svg';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {brandColors} from '../../../assets/colors/colors';
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
     borderColor: brandColors.onPlate,
     backgroundColor: brandColors.plate,
   },
-  compactShutter: {width: 56, height: 56, borderWidth: 3},
+  compactShutter: {width: 52, height: 52, borderWidth: 3},
 });
 
-export default ActionBar;
+export default memo(ActionBar);

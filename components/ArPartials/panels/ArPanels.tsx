@@ -1,14 +1,15 @@
 import TorchIcon from 'lucide-static/icons/flashlight.svg';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 import {cameraColors} from '../../../assets/colors/colors';
 import {MIN_TOUCH_SIZE} from '../../../assets/tokens';
 import {useIsLargeText} from '../../../context/useFontScale';
-import {usePosition} from '../../../context/usePosition';
 import {getCameraAxes, getFacingDeg} from '../../../domain/geo/orientation';
 import type {Stage} from '../../../domain/pipeline';
 import type {AddressPoint} from '../../../models/addressPoint';
+import type {Coordinates} from '../../../models/coordinates';
 import type {Orientation} from '../../../models/sensors';
 import {
   useStoreDispatch,
@@ -20,7 +21,7 @@ import {useLatestCallback} from '../../../utils/useLatestCallback';
 import {useBookmarkAction} from '../../AddressDetailPartials/useBookmarkAction';
 import MiniMap from '../../MapPartials/MiniMap';
 import CountdownPill from '../../PaywallPartials/CountdownPill';
-import type {ActiveGuidance} from '../hooks/useGuidance';
+import type {Guidance} from '../hooks/useGuidance';
 import type {ResolvedTarget} from '../hooks/useTarget';
 import ActionBar from './ActionBar';
 import Banner from './Banner';
@@ -40,9 +41,10 @@ export type Torch = {isOn: boolean; onToggle(): void};
 
 type ArPanelsProps = {
   orientation: SharedValue<Orientation | null>;
+  position: Coordinates | null;
   trackingStage: Stage;
   target: ResolvedTarget | null;
-  guidance: ActiveGuidance | null;
+  guidance: Guidance | null;
   remainingSeconds: number | null;
   torch: Torch | null;
   onAddressPress(point: AddressPoint): void;
@@ -52,6 +54,7 @@ type ArPanelsProps = {
 
 const ArPanels = ({
   orientation,
+  position,
   trackingStage,
   target,
   guidance,
@@ -64,7 +67,6 @@ const ArPanels = ({
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const bookmarkAddress = useBookmarkAction();
-  const position = usePosition();
   const isLargeText = useIsLargeText();
   const {width, height} = useWindowDimensions();
   const isCompact = height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
@@ -75,10 +77,17 @@ const ArPanels = ({
       address && selectBookmarkForAddress(state, address, addressPointId),
   );
   const hasNotice = guidance !== null || remainingSeconds !== null;
+  const isMiniMapAtBottom = useStoreSelector(
+    state => state.settings.miniMapPos.y === 1,
+  );
   const hasRoomForMiniMap =
     !hasNotice || (width >= MIN_SIDE_BY_SIDE_WIDTH && !isLargeText);
-  const hasRoomForBanner = !guidance || !isLargeText;
+  // Without a target the banner must stay, because it gives the cause.
+  const hasBanner = !target || !guidance || !isLargeText;
 
+  const bookmarkTarget = useLatestCallback(
+    () => address && bookmarkAddress(address, addressPointId),
+  );
   const openFindSheet = useLatestCallback(() => {
     const sample = trackingStage.status === 'ok' ? orientation.get() : null;
     dispatch(
@@ -93,8 +102,12 @@ const ArPanels = ({
     <PanelLayout
       isCompact={isCompact}
       banner={
-        hasRoomForBanner && (
-          <Banner trackingStage={trackingStage} onFind={openFindSheet} />
+        hasBanner && (
+          <Banner
+            trackingStage={trackingStage}
+            isCompact={isCompact}
+            onFind={openFindSheet}
+          />
         )
       }
       notices={
@@ -112,7 +125,7 @@ const ArPanels = ({
           <TargetCard
             target={target}
             note={bookmark?.note}
-            isCompact={isCompact}
+            isCompact={isCompact || isMiniMapAtBottom}
             onAddressPress={onAddressPress}
           />
         )
@@ -140,17 +153,12 @@ const ArPanels = ({
             isCompact={isCompact}
             onMemo={target ? onMemo : undefined}
             onCapture={target ? onCapture : undefined}
-            onBookmark={
-              address
-                ? () => bookmarkAddress(address, addressPointId)
-                : undefined
-            }
+            onBookmark={address ? bookmarkTarget : undefined}
           />
         </>
       }
       miniMap={
         position &&
-        target &&
         hasRoomForMiniMap && (
           <MiniMap position={position} orientation={orientation} />
         )
@@ -163,4 +171,4 @@ const styles = StyleSheet.create({
   rangeRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
 });
 
-export default ArPanels;
+export default memo(ArPanels);

@@ -22,9 +22,9 @@ import {useLocationSummary} from '../hooks/useLocationSummary';
 import Panel from './Panel';
 import StatusStrip from './StatusStrip';
 
-type BannerProps = {trackingStage: Stage; onFind(): void};
+type BannerProps = {trackingStage: Stage; isCompact: boolean; onFind(): void};
 
-const Banner = ({trackingStage, onFind}: BannerProps) => {
+const Banner = ({trackingStage, isCompact, onFind}: BannerProps) => {
   const {t} = useTranslation();
   const formatDistance = useDistanceFormatter();
   const isLargeText = useIsLargeText();
@@ -33,7 +33,7 @@ const Banner = ({trackingStage, onFind}: BannerProps) => {
   const positionState = usePositionState();
   const fix =
     positionState.status === 'ok' && !locationProblem ? positionState : null;
-  const {address, hasGeocoderFailed, dataStage, labelsStage} =
+  const {address, isAddressUnavailable, dataStage, labelsStage} =
     useLocationSummary(fix && fix.position);
 
   const gpsStage: Stage =
@@ -47,6 +47,7 @@ const Banner = ({trackingStage, onFind}: BannerProps) => {
     labels: labelsStage,
   });
 
+  const titleVariant = isCompact ? 'smallStrong' : 'heading';
   const getTitle = () => {
     if (locationProblem) {
       return t(
@@ -63,7 +64,9 @@ const Banner = ({trackingStage, onFind}: BannerProps) => {
       return isLargeText ? title : t('camera.banner.near', {address: title});
     }
     return t(
-      hasGeocoderFailed ? 'camera.target.unavailable' : 'camera.banner.loading',
+      isAddressUnavailable
+        ? 'camera.target.unavailable'
+        : 'camera.banner.loading',
     );
   };
 
@@ -79,8 +82,10 @@ const Banner = ({trackingStage, onFind}: BannerProps) => {
         )}
         <AppText
           role="heading"
-          variant={isLargeText ? 'captionStrong' : 'heading'}
-          numberOfLines={isLargeText && fix ? 1 : 3}
+          variant={isLargeText ? 'captionStrong' : titleVariant}
+          numberOfLines={isLargeText && address ? 1 : undefined}
+          // The house number is at either end, depending on the country.
+          ellipsizeMode="middle"
           style={styles.title}>
           {getTitle()}
         </AppText>

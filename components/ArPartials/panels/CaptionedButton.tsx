@@ -4,6 +4,7 @@ import {radii} from '../../../assets/tokens';
 import AppText from '../../Reusable/AppText';
 import Icon, {type IconSource} from '../../Reusable/Icon';
 import Touchable from '../../Reusable/Touchable';
+import {PANEL_BORDER} from './Panel';
 
 type CaptionedButtonProps = {
   icon: IconSource;
@@ -44,6 +45,7 @@ const CaptionedButton = ({
 const styles = StyleSheet.create({
   button: {width: 104, alignItems: 'center', gap: 3},
   circle: {
+    ...PANEL_BORDER,
     width: 52,
     height: 52,
     alignItems: 'center',

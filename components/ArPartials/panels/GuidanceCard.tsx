@@ -4,8 +4,10 @@ import AheadRightIcon from 'lucide-static/icons/arrow-up-right.svg';
 import ArrivedIcon from 'lucide-static/icons/circle-check.svg';
 import LeftIcon from 'lucide-static/icons/corner-up-left.svg';
 import RightIcon from 'lucide-static/icons/corner-up-right.svg';
+import DestinationIcon from 'lucide-static/icons/flag.svg';
 import BehindIcon from 'lucide-static/icons/undo-2.svg';
 import StopIcon from 'lucide-static/icons/x.svg';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {brandColors} from '../../../assets/colors/colors';
@@ -16,7 +18,7 @@ import {useDistanceFormatter} from '../../../utils/useDistanceFormatter';
 import AppText from '../../Reusable/AppText';
 import Icon from '../../Reusable/Icon';
 import IconButton from '../../Reusable/IconButton';
-import type {ActiveGuidance} from '../hooks/useGuidance';
+import type {Guidance} from '../hooks/useGuidance';
 import Panel from './Panel';
 
 const DIRECTION_ICONS = {
@@ -28,10 +30,10 @@ const DIRECTION_ICONS = {
   behind: BehindIcon,
 };
 
-type GuidanceCardProps = {guidance: ActiveGuidance; isCompact: boolean};
+type GuidanceCardProps = {guidance: Guidance; isCompact: boolean};
 
 const GuidanceCard = ({
-  guidance: {title, distanceM, direction, hasArrived},
+  guidance: {title, distanceM, bearing, hasArrived},
   isCompact,
 }: GuidanceCardProps) => {
   const {t} = useTranslation();
@@ -39,27 +41,37 @@ const GuidanceCard = ({
   const formatDistance = useDistanceFormatter();
   const isLargeText = useIsLargeText();
   const color = brandColors.onHighlight;
-  const progress = hasArrived
-    ? t('camera.guidance.arrived')
-    : t('common.distanceAndDirection', {
-        distance: formatDistance(distanceM),
-        direction: t(`common.direction.${direction}`),
-      });
+
+  const describeProgress = () => {
+    if (hasArrived) {
+      return {icon: ArrivedIcon, text: t('camera.guidance.arrived')};
+    }
+    if (distanceM === null) {
+      return {icon: DestinationIcon, text: t('camera.guidance.noFix')};
+    }
+    const distance = formatDistance(distanceM);
+    if (!bearing) {
+      return {icon: DestinationIcon, text: distance};
+    }
+    const direction = t(`common.direction.${bearing.direction}`);
+    return {
+      icon: DIRECTION_ICONS[bearing.direction],
+      text: t('common.distanceAndDirection', {distance, direction}),
+      shortText: distance,
+    };
+  };
+  const {icon, text, shortText = text} = describeProgress();
 
   return (
     <Panel
       testID="guidance-card"
       style={[styles.card, hasArrived && styles.arrived]}
       contentStyle={styles.content}>
-      <Icon
-        source={hasArrived ? ArrivedIcon : DIRECTION_ICONS[direction]}
-        size={28}
-        color={color}
-      />
+      <Icon source={icon} size={28} color={color} />
       <View
         accessible
         role="summary"
-        aria-label={`${title}, ${progress}`}
+        aria-label={`${title}, ${text}`}
         style={styles.lines}>
         {/* With large text the amber plate names the destination, and the arrow gives the side. */}
         {!isLargeText && (
@@ -75,7 +87,7 @@ const GuidanceCard = ({
           variant={isCompact ? 'captionStrong' : 'smallStrong'}
           color={color}
           isNumeric>
-          {isLargeText && !hasArrived ? formatDistance(distanceM) : progress}
+          {isLargeText ? shortText : text}
         </AppText>
       </View>
       <IconButton
@@ -101,4 +113,4 @@ const styles = StyleSheet.create({
   title: {fontWeight: '800'},
 });
 
-export default GuidanceCard;
+export default memo(GuidanceCard);

@@ -8,6 +8,12 @@ import {
 import {cameraColors} from '../../../assets/colors/colors';
 import {radii} from '../../../assets/tokens';
 
+/** Keeps a panel's edge visible on a dark picture. */
+export const PANEL_BORDER = {
+  borderWidth: StyleSheet.hairlineWidth,
+  borderColor: cameraColors.border,
+};
+
 type PanelProps = {
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
@@ -29,6 +35,7 @@ const Panel = ({style, contentStyle, testID, children}: PanelProps) => (
 
 const styles = StyleSheet.create({
   panel: {
+    ...PANEL_BORDER,
     flexGrow: 0,
     borderRadius: radii.panel,
     backgroundColor: cameraColors.surface,

@@ -28,9 +28,10 @@ const PanelLayout = ({
   miniMap,
 }: PanelLayoutProps) => {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const {miniMapPos, miniMapSize} = useStoreSelector(state => state.settings);
   const isSheetOpen = useStoreSelector(state => state.sheet.isOpen);
-  const [bannerHeight, setBannerHeight] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState<number | null>(null);
   const [controlsHeight, setControlsHeight] = useState(0);
 
   const gap = isCompact ? 6 : CAMERA_MARGIN;
@@ -40,14 +41,18 @@ const PanelLayout = ({
     miniMapPos.x === 0
       ? {marginLeft: miniMapMargin}
       : {marginRight: miniMapMargin};
-  const isMiniMapAtTop = miniMapPos.y === 0;
+  // The compact layout has no room beside the target card, and keeps the mini-map in the upper half.
+  const isMiniMapInUpperHalf = isCompact || miniMapPos.y === 0;
   // Without a target the controls are disabled, and a large failure message needs their room.
-  const hasLowerHalf = !useIsLargeText() || Boolean(targetCard);
+  const hasLowerHalf = !isLargeText || Boolean(targetCard);
 
-  useToastClearance(isSheetOpen ? 0 : controlsHeight);
+  // A toast in large text does not fit above the controls.
+  useToastClearance(isSheetOpen || isLargeText ? 0 : controlsHeight);
 
   return (
     <View
+      // Otherwise a change of opacity unflattens it, which reattaches the native map.
+      collapsable={false}
       style={[
         styles.layout,
         isSheetOpen && styles.hidden,
@@ -63,14 +68,14 @@ const PanelLayout = ({
           style={[
             styles.shrinking,
             styles.notices,
-            isMiniMapAtTop && besideMiniMap,
+            isMiniMapInUpperHalf && besideMiniMap,
             {marginTop: gap, gap},
           ]}>
           {notices}
         </View>
       </View>
       <View style={hasLowerHalf ? styles.half : styles.removed}>
-        <View style={[styles.half, !isMiniMapAtTop && besideMiniMap]}>
+        <View style={[styles.half, !isMiniMapInUpperHalf && besideMiniMap]}>
           {targetCard}
         </View>
         <View
@@ -81,11 +86,12 @@ const PanelLayout = ({
           {controls}
         </View>
       </View>
-      {controlsHeight > 0 && (
+      {bannerHeight !== null && (
         <View
           style={[
             styles.miniMapArea,
-            {top: paddingTop + bannerHeight + gap, bottom: controlsHeight},
+            {top: paddingTop + bannerHeight + gap},
+            isCompact ? styles.aboveEdgeArrow : {bottom: controlsHeight},
           ]}>
           {miniMap}
         </View>
@@ -109,6 +115,7 @@ const styles = StyleSheet.create({
   shrinking: {flexShrink: 1, pointerEvents: 'box-none'},
   notices: {alignItems: 'flex-start'},
   controls: {pointerEvents: 'box-none'},
+  aboveEdgeArrow: {bottom: '50%', marginBottom: 24},
   miniMapArea: {
     position: 'absolute',
     left: 0,

@@ -1,6 +1,7 @@
 import MeasuredIcon from 'lucide-static/icons/ruler.svg';
 import ManualIcon from 'lucide-static/icons/sliders-horizontal.svg';
 import EstimatedIcon from 'lucide-static/icons/triangle-right.svg';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {cameraColors} from '../../../assets/colors/colors';
@@ -54,4 +55,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default RangeBadge;
+export default memo(RangeBadge);

@@ -16,6 +16,7 @@ import {
 import {useDistanceFormatter} from '../../../utils/useDistanceFormatter';
 import AppText from '../../Reusable/AppText';
 import ValueSlider from '../../Reusable/ValueSlider';
+import {PANEL_BORDER} from './Panel';
 import ToggleButton from './ToggleButton';
 
 type RangeControlProps = {
@@ -78,13 +79,14 @@ const RangeControl = ({targetDistanceM, isCompact}: RangeControlProps) => {
 
 const styles = StyleSheet.create({
   control: {
+    ...PANEL_BORDER,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.pill,
     backgroundColor: cameraColors.surface,
   },
-  padded: {padding: 4},
+  padded: {padding: 3},
   distance: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,9 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {brandColors, cameraColors} from '../../../assets/colors/colors';
+import {useStoreSelector} from '../../../redux/hooks/storeHooks';
 import Touchable from '../../Reusable/Touchable';
 
 export const RETICLE_SIZE = 64;
@@ -9,19 +11,20 @@ export const RETICLE_SIZE = 64;
 const CORNERS_PATH =
   'M4 20v-8a8 8 0 0 1 8-8h8M44 4h8a8 8 0 0 1 8 8v8M60 44v8a8 8 0 0 1-8 8h-8M20 60h-8a8 8 0 0 1-8-8v-8';
 
-type ReticleProps = {
-  /** Undefined while there is no address to show. */
-  onPress?(): void;
-};
+type ReticleProps = {disabled: boolean; onPress(): void};
 
-const Reticle = ({onPress}: ReticleProps) => {
+const Reticle = ({disabled, onPress}: ReticleProps) => {
   const {t} = useTranslation();
+  const isSheetOpen = useStoreSelector(state => state.sheet.isOpen);
+  if (isSheetOpen) {
+    return null;
+  }
 
   return (
     <Touchable
       accessibilityLabel={t('camera.target.openDetail')}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
+      disabled={disabled}
+      onPress={onPress}
       style={styles.reticle}>
       <Svg
         width={RETICLE_SIZE}
@@ -53,4 +56,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Reticle;
+export default memo(Reticle);

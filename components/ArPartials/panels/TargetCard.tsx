@@ -1,21 +1,21 @@
 import BookmarkIcon from 'lucide-static/icons/bookmark.svg';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {cameraColors} from '../../../assets/colors/colors';
-import {MIN_TOUCH_SIZE} from '../../../assets/tokens';
-import {
-  getAddressTitle,
-  getPlateText,
-} from '../../../domain/address/addressText';
+import {useIsLargeText} from '../../../context/useFontScale';
 import type {AddressPoint} from '../../../models/addressPoint';
 import AppText from '../../Reusable/AppText';
 import Divider from '../../Reusable/Divider';
 import Icon from '../../Reusable/Icon';
-import NumberPlate from '../../Reusable/NumberPlate';
 import Touchable from '../../Reusable/Touchable';
 import type {ResolvedTarget} from '../hooks/useTarget';
+import AlternativePlates from './AlternativePlates';
+import LargeTargetSummary from './LargeTargetSummary';
 import Panel from './Panel';
 import TargetSummary from './TargetSummary';
+
+/** In a shorter window only one row fits below the summary. */
+const MIN_TWO_ROW_HEIGHT = 640;
 
 type TargetCardProps = {
   target: ResolvedTarget;
@@ -33,7 +33,14 @@ const TargetCard = ({
 }: TargetCardProps) => {
   const {t} = useTranslation();
   const {address, alternatives} = target;
-  const summary = <TargetSummary target={target} isCompact={isCompact} />;
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useWindowDimensions().height < MIN_TWO_ROW_HEIGHT;
+  const isSharedRow = Boolean(note) && isShortWindow && !isLargeText;
+  const summary = isLargeText ? (
+    <LargeTargetSummary target={target} hasTitle={!isShortWindow} />
+  ) : (
+    <TargetSummary target={target} isCompact={isCompact} />
+  );
 
   return (
     <Panel
@@ -49,36 +56,36 @@ const TargetCard = ({
       ) : (
         summary
       )}
-      {note ? (
-        <>
-          <Divider />
-          <View style={styles.note}>
-            <Icon source={BookmarkIcon} size={16} color={cameraColors.accent} />
-            <AppText variant="small" numberOfLines={isCompact ? 1 : 2}>
-              {note}
-            </AppText>
+      <View style={isSharedRow && styles.sharedRow}>
+        {note ? (
+          <View style={styles.noteCell}>
+            <Divider />
+            <View style={styles.note}>
+              <Icon
+                source={BookmarkIcon}
+                size={isLargeText ? 26 : 16}
+                color={cameraColors.accent}
+              />
+              <AppText
+                variant={isLargeText ? 'caption' : 'small'}
+                numberOfLines={isCompact ? 1 : 2}>
+                {note}
+              </AppText>
+            </View>
           </View>
-        </>
-      ) : null}
-      {alternatives.length > 0 && (
-        <>
-          <Divider />
-          <View style={styles.alternatives}>
-            <AppText variant="small" style={styles.alternativesLabel}>
-              {t('camera.target.couldAlsoBe')}
-            </AppText>
-            {alternatives.map(point => (
-              <Touchable
-                key={point.id}
-                accessibilityLabel={getAddressTitle(point)}
-                onPress={() => onAddressPress(point)}
-                style={styles.alternative}>
-                <NumberPlate text={getPlateText(point)} height={32} />
-              </Touchable>
-            ))}
+        ) : null}
+        {alternatives.length > 0 && (
+          <View>
+            <Divider />
+            <AlternativePlates
+              points={alternatives}
+              hasCaption={!isSharedRow && !isLargeText}
+              plateHeight={isLargeText ? 38 : 32}
+              onPress={onAddressPress}
+            />
           </View>
-        </>
-      )}
+        )}
+      </View>
     </Panel>
   );
 };
@@ -86,25 +93,16 @@ const TargetCard = ({
 const styles = StyleSheet.create({
   card: {alignSelf: 'center', maxWidth: '100%'},
   content: {paddingLeft: 16, paddingRight: 12},
+  sharedRow: {flexDirection: 'row'},
+  noteCell: {flexGrow: 1, flexShrink: 1},
   note: {
+    minHeight: 35,
+    maxWidth: 320,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingVertical: 8,
-    maxWidth: 280,
-  },
-  alternatives: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 3,
-  },
-  alternativesLabel: {marginRight: 4},
-  alternative: {
-    minWidth: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: 4,
+    paddingRight: 8,
   },
 });
 

@@ -1,9 +1,11 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {cameraColors} from '../../../assets/colors/colors';
 import {MIN_TOUCH_SIZE} from '../../../assets/tokens';
 import AppText from '../../Reusable/AppText';
 import Icon, {type IconSource} from '../../Reusable/Icon';
 import Touchable from '../../Reusable/Touchable';
+import {PANEL_BORDER} from './Panel';
 
 type ToggleButtonProps = {
   label: string;
@@ -59,8 +61,9 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
+    ...PANEL_BORDER,
   },
   label: {paddingHorizontal: 16},
 });
 
-export default ToggleButton;
+export default memo(ToggleButton);
