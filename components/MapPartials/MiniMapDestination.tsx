@@ -2,6 +2,7 @@ import ArrowIcon from 'lucide-static/icons/arrow-up.svg';
 import FlagIcon from 'lucide-static/icons/flag.svg';
 import {StyleSheet, View} from 'react-native';
 import {brandColors} from '../../assets/colors/colors';
+import {describeDestination} from '../../domain/describeDestination';
 import {getVectorBearingDeg} from '../../domain/geo/angles';
 import {getPositionOffset, type MapCamera} from '../../domain/map/mapCamera';
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
@@ -22,7 +23,7 @@ const MiniMapDestination = ({camera, sideLength}: MiniMapDestinationProps) => {
 
   const {x, y} = getPositionOffset(
     camera,
-    destination.kind === 'address' ? destination.address : destination.position,
+    describeDestination(destination).position,
   );
   const maxOffset = sideLength / 2 - EDGE_INSET;
   const scale = Math.min(1, maxOffset / Math.max(Math.abs(x), Math.abs(y)));

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import {getAddressTitle, getPlateText} from '../../domain/address/addressText';
+import {describeDestination} from '../../domain/describeDestination';
 import type {Cluster} from '../../domain/map/clusterItems';
 import type {Bookmark} from '../../models/bookmark';
 import type {Destination} from '../../models/destination';
@@ -75,17 +76,13 @@ export const createDestinationMarker = (
   destination: Destination,
   onPress: () => void,
 ): MapMarker => {
-  const isAddress = destination.kind === 'address';
-  const text = isAddress ? getPlateText(destination.address) : '';
-  const name = isAddress
-    ? getAddressTitle(destination.address)
-    : destination.text;
+  const {position, title, plateText} = describeDestination(destination);
   return {
-    key: `destination/${text}`,
-    position: isAddress ? destination.address : destination.position,
-    content: <PlatePin text={text} variant="highlight" />,
+    key: `destination/${plateText}`,
+    position,
+    content: <PlatePin text={plateText} variant="highlight" />,
     anchor: MARKER_ANCHORS.bottom,
     zIndex: MARKER_Z_INDEXES.emphasized,
-    button: {label: t('map.destination', {name}), onPress},
+    button: {label: t('map.destination', {name: title}), onPress},
   };
 };

@@ -1,9 +1,8 @@
 import {useCallback, useMemo, useState} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useNearbyScene} from '../../../context/useNearbyScene';
-import {getAddressTitle} from '../../../domain/address/addressText';
+import {describeDestination} from '../../../domain/describeDestination';
 import {getDistanceM} from '../../../domain/geo/geodesy';
-import {toCoordinates} from '../../../domain/geo/localFrame';
 import {
   createViewerPose,
   type MarkerAnchor,
@@ -14,9 +13,8 @@ import {
   getRelativeBearing,
   type RelativeBearing,
 } from '../../../domain/guidance';
+import {getDoorPosition} from '../../../domain/records/doorPosition';
 import type {Scene} from '../../../domain/scene/buildScene';
-import {getAddressAnchor} from '../../../domain/scene/sceneQueries';
-import type {Coordinates} from '../../../models/coordinates';
 import type {Destination} from '../../../models/destination';
 import type {Orientation} from '../../../models/sensors';
 import {useStoreSelector} from '../../../redux/hooks/storeHooks';
@@ -48,24 +46,16 @@ type GuidanceInput = {
   targetId?: string;
 };
 
-const getDestinationPosition = (
+const getDestinationAnchor = (
   destination: Destination,
   scene: Scene | null,
-): Coordinates => {
-  if (destination.kind === 'memo') {
-    return destination.position;
-  }
+): MarkerAnchor => {
   const door =
-    scene &&
-    destination.addressPointId &&
-    getAddressAnchor(scene, destination.addressPointId);
-  return door ? toCoordinates(scene.frame, door) : destination.address;
+    destination.kind === 'address' &&
+    getDoorPosition(scene, destination.addressPointId);
+  const {lat, lng} = door || describeDestination(destination).position;
+  return {lat, lng, heightM: DESTINATION_HEIGHT_M};
 };
-
-const getDestinationTitle = (destination: Destination): string =>
-  destination.kind === 'memo'
-    ? destination.text
-    : getAddressTitle(destination.address);
 
 /** Null without a destination. It needs no camera, and gives as much as the sensors allow. */
 export const useGuidance = ({
@@ -82,13 +72,10 @@ export const useGuidance = ({
   const [reachedDestination, setReachedDestination] =
     useState<Destination | null>(null);
 
-  const anchor = useMemo(() => {
-    if (!destination) {
-      return null;
-    }
-    const {lat, lng} = getDestinationPosition(destination, scene);
-    return {lat, lng, heightM: DESTINATION_HEIGHT_M};
-  }, [destination, scene]);
+  const anchor = useMemo(
+    () => destination && getDestinationAnchor(destination, scene),
+    [destination, scene],
+  );
 
   const updateBearing = useCallback<OrientationReducer<RelativeBearing>>(
     (sample, previous) => {
@@ -117,7 +104,7 @@ export const useGuidance = ({
     if (!destination || !anchor) {
       return null;
     }
-    const title = getDestinationTitle(destination);
+    const {title} = describeDestination(destination);
     return {destination, title, anchor, distanceM, bearing, hasArrived};
   }, [destination, anchor, distanceM, bearing, hasArrived]);
 };

@@ -1,4 +1,4 @@
-import {getPlateText} from '../../../domain/address/addressText';
+import {describeDestination} from '../../../domain/describeDestination';
 import type {Guidance} from '../hooks/useGuidance';
 import EdgeArrow from './EdgeArrow';
 import PlateMarker from './PlateMarker';
@@ -13,8 +13,7 @@ const DestinationMarker = ({
   guidance: {destination, bearing, anchor},
   hasLabel,
 }: DestinationMarkerProps) => {
-  const plateText =
-    destination.kind === 'address' ? getPlateText(destination.address) : '';
+  const {plateText} = describeDestination(destination);
 
   return (
     <>
