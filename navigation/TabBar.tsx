@@ -62,7 +62,7 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
             key={name}
             role="tab"
             aria-selected={isSelected}
-            accessibilityLabel={label}
+            aria-label={label}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
             <Icon source={icon} size={isLargeText ? 30 : 24} color={color} />

@@ -9,7 +9,6 @@ import {useOfflineAreas} from '../components/OfflinePartials/useOfflineAreas';
 import AppText from '../components/Reusable/AppText';
 import CurvedHeader from '../components/Reusable/CurvedHeader';
 import HeaderScrollView from '../components/Reusable/HeaderScrollView';
-import {useIsLargeText} from '../context/useFontScale';
 import {CACHE_LIFETIME_DAYS} from '../domain/cache/lifetime';
 import type {RootStackParamList} from '../navigation/routes';
 
@@ -21,14 +20,13 @@ type OfflineAreasScreenProps = NativeStackScreenProps<
 const OfflineAreasScreen = ({navigation}: OfflineAreasScreenProps) => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
   const {areas} = useOfflineAreas();
 
   return (
     <HeaderScrollView>
       <CurvedHeader
         title={t('offline.title')}
-        subtitle={isLargeText ? undefined : t('offline.subtitle')}
+        subtitle={t('offline.subtitle')}
         onBack={navigation.goBack}
       />
       <View style={[styles.list, {marginBottom: insets.bottom}]}>

@@ -15,16 +15,22 @@ import PlanSection from '../components/PaywallPartials/PlanSection';
 import StoreMessage from '../components/PaywallPartials/StoreMessage';
 import HeaderScrollView from '../components/Reusable/HeaderScrollView';
 import NoticeCard from '../components/Reusable/NoticeCard';
+import type {PlanId} from '../models/entitlement';
 import {
   purchasePlan,
   restoreSubscription,
   type StoreOutcome,
 } from '../redux/actions/billingActions';
 import {useStoreDispatch, useStoreSelector} from '../redux/hooks/storeHooks';
-import {selectIsSubscribed} from '../redux/slices/entitlementSlice';
+import {
+  selectIsSubscribed,
+  type StoreOperation,
+} from '../redux/slices/entitlementSlice';
 
 /** On a shorter screen the header and the features shrink, so that Subscribe is in view. */
 const MIN_REGULAR_SCREEN_HEIGHT = 800;
+
+type Outcomes = Partial<Record<StoreOperation, StoreOutcome | null>>;
 
 const PaywallScreen = () => {
   const {t} = useTranslation();
@@ -36,13 +42,19 @@ const PaywallScreen = () => {
   const isPurchasePending = useStoreSelector(
     state => state.entitlement.isPurchasePending,
   );
-  const [outcome, setOutcome] = useState<StoreOutcome | null>(
-    isPurchasePending ? 'pending' : null,
+  // Each outcome is shown beside its own button: with large text the two are screens apart.
+  const [outcomes, setOutcomes] = useState<Outcomes>(
+    isPurchasePending ? {purchase: 'pending'} : {},
   );
 
-  const showOutcome = async (operation: Promise<StoreOutcome | null>) => {
-    setOutcome(null);
-    setOutcome(await operation);
+  const handleSubscribe = async (plan: PlanId) => {
+    setOutcomes({});
+    setOutcomes({purchase: await dispatch(purchasePlan(plan))});
+  };
+
+  const handleRestore = async () => {
+    setOutcomes({});
+    setOutcomes({restore: await dispatch(restoreSubscription())});
   };
 
   // The key resets the scroll offset, so that the confirmation is in view.
@@ -56,7 +68,7 @@ const PaywallScreen = () => {
               icon={CheckIcon}
               title={t('paywall.success.title')}
               message={
-                outcome === 'restored'
+                outcomes.restore === 'restored'
                   ? t('paywall.outcome.restored')
                   : t('paywall.outcome.purchased')
               }
@@ -69,12 +81,15 @@ const PaywallScreen = () => {
           <>
             <FeatureList isCompact={isCompact} />
             <PlanSection
-              message={outcome && <StoreMessage outcome={outcome} />}
-              onSubscribe={plan => showOutcome(dispatch(purchasePlan(plan)))}
+              message={
+                outcomes.purchase && (
+                  <StoreMessage outcome={outcomes.purchase} />
+                )
+              }
+              onSubscribe={handleSubscribe}
             />
-            <PaywallLinks
-              onRestore={() => showOutcome(dispatch(restoreSubscription()))}
-            />
+            {outcomes.restore && <StoreMessage outcome={outcomes.restore} />}
+            <PaywallLinks onRestore={handleRestore} />
           </>
         )}
       </View>

@@ -14,17 +14,15 @@ import SettingsSection from '../components/SettingsPartials/SettingsSection';
 import SliderRow from '../components/SettingsPartials/SliderRow';
 import SubscriptionCard from '../components/SettingsPartials/SubscriptionCard';
 import SubscriptionSection from '../components/SettingsPartials/SubscriptionSection';
-import {useIsLargeText} from '../context/useFontScale';
 
 const SettingsScreen = () => {
   const {t} = useTranslation();
-  const isLargeText = useIsLargeText();
 
   return (
     <HeaderScrollView>
       <CurvedHeader
         title={t('common.tabs.Settings')}
-        subtitle={isLargeText ? undefined : t('settings.subtitle')}
+        subtitle={t('settings.subtitle')}
         hasOverlappingCard
       />
       <SubscriptionCard />

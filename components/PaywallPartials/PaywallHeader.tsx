@@ -1,7 +1,6 @@
 import CloseIcon from 'lucide-static/icons/x.svg';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {brandColors} from '../../assets/colors/colors';
 import {SCREEN_MARGIN} from '../../assets/tokens';
 import {useIsLargeText} from '../../context/useFontScale';
@@ -15,10 +14,9 @@ type PaywallHeaderProps = {isCompact: boolean; onClose(): void};
 const PaywallHeader = ({isCompact, onClose}: PaywallHeaderProps) => {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
-  const insets = useSafeAreaInsets();
   const plateHeight = isCompact ? 48 : 64;
   const padding = {
-    paddingTop: insets.top + (isCompact ? 10 : 32),
+    paddingTop: isCompact ? 10 : 32,
     paddingBottom: CURVE_HEIGHT + (isCompact ? 6 : 24),
   };
 
@@ -48,7 +46,7 @@ const PaywallHeader = ({isCompact, onClose}: PaywallHeaderProps) => {
         onPress={onClose}
         color={brandColors.onHeader}
         backgroundColor={brandColors.onHeaderTint}
-        style={[styles.close, {top: insets.top + 12}]}
+        style={styles.close}
       />
     </View>
   );
@@ -57,7 +55,7 @@ const PaywallHeader = ({isCompact, onClose}: PaywallHeaderProps) => {
 const styles = StyleSheet.create({
   header: {alignItems: 'center', gap: 6, paddingHorizontal: SCREEN_MARGIN},
   plates: {flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 4},
-  close: {position: 'absolute', right: SCREEN_MARGIN},
+  close: {position: 'absolute', top: 12, right: SCREEN_MARGIN},
 });
 
 export default PaywallHeader;

@@ -11,6 +11,8 @@ import AppText from '../Reusable/AppText';
 import Icon from '../Reusable/Icon';
 import {STORE_OUTCOME_KINDS} from './storeOutcomeKinds';
 
+const ICONS = {error: ErrorIcon, accent: InfoIcon};
+
 type StoreMessageProps = {outcome: StoreOutcome};
 
 const StoreMessage = ({outcome}: StoreMessageProps) => {
@@ -18,23 +20,14 @@ const StoreMessage = ({outcome}: StoreMessageProps) => {
   const {colors} = useTheme();
   const isLargeText = useIsLargeText();
   const message = t(`paywall.outcome.${outcome}`);
-  const {icon, color, backgroundColor} =
-    STORE_OUTCOME_KINDS[outcome] === 'error'
-      ? {
-          icon: ErrorIcon,
-          color: colors.error,
-          backgroundColor: colors.errorTint,
-        }
-      : {
-          icon: InfoIcon,
-          color: colors.accent,
-          backgroundColor: colors.accentTint,
-        };
+  const tone = STORE_OUTCOME_KINDS[outcome] === 'error' ? 'error' : 'accent';
   useAnnouncement(message);
 
   return (
-    <View style={[styles.message, {backgroundColor}]}>
-      {!isLargeText && <Icon source={icon} size={20} color={color} />}
+    <View style={[styles.message, {backgroundColor: colors[`${tone}Tint`]}]}>
+      {!isLargeText && (
+        <Icon source={ICONS[tone]} size={20} color={colors[tone]} />
+      )}
       <AppText variant="small">{message}</AppText>
     </View>
   );

@@ -21,14 +21,17 @@ const AppearanceOptions = () => {
   );
 
   return (
-    <View style={isLargeText ? styles.stacked : styles.inLine}>
+    <View
+      role="radiogroup"
+      style={isLargeText ? styles.stacked : styles.inLine}>
       {APPEARANCE_OPTIONS.map(appearance => {
         const isSelected = appearance === selectedAppearance;
         const borderColor = isSelected ? colors.accent : colors.border;
         return (
           <Touchable
             key={appearance}
-            aria-selected={isSelected}
+            role="radio"
+            aria-checked={isSelected}
             onPress={() => dispatch(changeSettings({appearance}))}
             style={styles.option}>
             <View style={[styles.thumbnail, {borderColor}]}>

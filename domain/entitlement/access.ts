@@ -49,10 +49,12 @@ export const correctTrialStart = (
 };
 
 const getSubscriptionAccess = (
-  {subscription: plan, willRenew, expiresAt, lastVerified}: Entitlement,
+  entitlement: Entitlement,
   timeMs: number,
 ): Access | null => {
-  if (plan === 'none' || !lastVerified) {
+  const {subscription: plan, willRenew, expiresAt} = entitlement;
+  const lastVerified = entitlement.lastVerified ?? entitlement.trialStart;
+  if (plan === 'none') {
     return null;
   }
   // Google Play reports no expiry date, so the period may have just begun.

@@ -85,7 +85,7 @@ test('changed settings survive a restart', async ({app, page}) => {
   await openTab(page, 'Settings');
   await dragSlider(page.getByRole('slider', {name: 'Search radius'}), '35 m');
   await getButton(page, 'Appearance, System').click();
-  await getButton(page, 'Dark').click();
+  await page.getByRole('radio', {name: 'Dark'}).click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Mini-map size, M').click();
   await page.getByRole('combobox', {name: 'Mini-map size'}).selectOption('L');
