@@ -26,3 +26,14 @@ test.each([
 
   expect(points.includes(point)).toBe(isKept);
 });
+
+test('an empty Overpass tile keeps the data of a partly covered tile', () => {
+  const points = [buildAddressPoint({source: 'osm'})];
+
+  expect(
+    mergeTiles(buildTile(), buildTile({sources: [], points})),
+  ).toMatchObject({
+    sources: ['osm'],
+    points,
+  });
+});

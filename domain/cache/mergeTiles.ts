@@ -17,12 +17,21 @@ const isReplaced = (point: AddressPoint, osmTile: Tile): boolean =>
     ? osmTile.points.some(osmPoint => isDuplicate(osmPoint, point))
     : point.source === 'osm';
 
-/** Replaces the OpenStreetMap data of `otherTile` by `osmTile`, and keeps its other points. */
-export const mergeTiles = (osmTile: Tile, otherTile: Tile): Tile => ({
-  ...osmTile,
-  sources: [...new Set([...osmTile.sources, ...otherTile.sources])],
-  points: [
-    ...osmTile.points,
-    ...otherTile.points.filter(point => !isReplaced(point, osmTile)),
-  ],
-});
+const isEmpty = ({points, outlines, streets}: Tile): boolean =>
+  points.length + outlines.length + streets.length === 0;
+
+/**
+ * Replaces the OpenStreetMap data of `otherTile` by `osmTile`, and keeps its
+ * other points. An empty `osmTile` replaces nothing: a regional Overpass server
+ * returns no elements outside its region.
+ */
+export const mergeTiles = (osmTile: Tile, otherTile: Tile): Tile => {
+  const sources = [...new Set([...osmTile.sources, ...otherTile.sources])];
+  if (isEmpty(osmTile)) {
+    return {...otherTile, sources};
+  }
+  const keptPoints = otherTile.points.filter(
+    point => !isReplaced(point, osmTile),
+  );
+  return {...osmTile, sources, points: [...osmTile.points, ...keptPoints]};
+};
