@@ -1,27 +1,19 @@
 :root {
   color-scheme: light dark;
-  --background: light-dark(#dfe7ec, #070f24);
   --surface: light-dark(#ffffff, #121e3a);
-  --field: light-dark(#f2f6f8, #1b2a4b);
   --text: light-dark(#0e1b2c, #eef3f8);
-  --text-muted: light-dark(#566573, #9fb0c3);
   --accent: light-dark(#027885, #4fd8e0);
-  --error: light-dark(#c62828, #ff8a8a);
-}
-
-* {
-  box-sizing: border-box;
 }
 
 body {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 40px;
+  gap: 32px;
   height: 100dvh;
   margin: 0;
   overflow: hidden;
-  background: var(--background);
+  background: light-dark(#dfe7ec, #070f24);
   font: 13px/1.4 Figtree, sans-serif;
 }
 
@@ -33,15 +25,40 @@ iframe {
 }
 
 #panel {
-  width: 620px;
-  max-width: calc(100vw - 48px);
-  max-height: calc(100dvh - 32px);
-  padding: 20px 24px;
+  width: min(330px, 100vw - 72px);
+  max-height: calc(100dvh - 56px);
+  padding: 12px;
   border: 0;
   border-radius: 18px;
   background: var(--surface);
   color: var(--text);
   box-shadow: 0 4px 24px #07123429;
+}
+
+#panel p {
+  margin: 8px 4px 0;
+}
+
+#panel .lil-gui {
+  --width: 100%;
+  --background-color: var(--surface);
+  --title-background-color: var(--surface);
+  --title-text-color: var(--accent);
+  --text-color: var(--text);
+  --number-color: var(--accent);
+  --string-color: var(--accent);
+  --widget-color: light-dark(#edf2f5, #1b2a4b);
+  --hover-color: light-dark(#dfe7ec, #243352);
+  --focus-color: var(--hover-color);
+  --font-family: Figtree, sans-serif;
+  --font-size: 13px;
+  --input-font-size: 13px;
+  --widget-height: 22px;
+  --widget-border-radius: 6px;
+}
+
+.lil-display {
+  flex: 1;
 }
 
 #panel::backdrop {
@@ -92,7 +109,6 @@ body:has(:popover-open) iframe {
   #panel {
     position: static;
     display: block;
-    max-width: calc(100vw - 480px);
     margin: 0;
   }
 

@@ -1,92 +1,54 @@
-import {
-  getAngleDifferenceDeg,
-  getVectorBearingDeg,
-} from '../../domain/geo/angles';
+import {getVectorBearingDeg} from '../../domain/geo/angles';
 import {toCoordinates, type LocalPoint} from '../../domain/geo/localFrame';
-import {findContainingBuilding} from '../../domain/scene/buildings';
 import {buildScene, type Scene} from '../../domain/scene/buildScene';
-import {
-  getDirectionBetween,
-  getPlanarDistanceM,
-  translatePoint,
-} from '../../domain/scene/planar';
+import {getDirectionBetween, translatePoint} from '../../domain/scene/planar';
 import {findNearestAddresses} from '../../domain/scene/sceneQueries';
 import {findNearbyStreets} from '../../domain/scene/streets';
 import type {Tile} from '../../models/tile';
 import type {Pose} from '../demoTown/poses';
 
-const CANDIDATE_COUNT = 200;
-const HALF_FIELD_OF_VIEW_DEG = 18;
-const MAX_DOOR_DISTANCE_M = 50;
+/** From a door to the centre line of a road that it fronts. */
+const MIN_SETBACK_M = 5;
+const MAX_SETBACK_M = 20;
 
-const isDoorVisible = (
-  scene: Scene,
-  eye: LocalPoint,
-  door: LocalPoint,
-): boolean => {
-  const direction = getDirectionBetween(eye, door);
-  return Array.from({length: getPlanarDistanceM(eye, door)}).every(
-    (_, distanceM) =>
-      !findContainingBuilding(scene, translatePoint(eye, direction, distanceM)),
+const findRoad = (scene: Scene, point: LocalPoint, radiusM: number) =>
+  findNearbyStreets(scene, point, radiusM).find(
+    ({street}) => street.kind === 'road',
   );
-};
 
-/** A pose on the road that looks obliquely at `door`, with the number of doors in its view. */
-const createCandidate = (scene: Scene, door: LocalPoint) => {
-  const findRoad = (point: LocalPoint) =>
-    findNearbyStreets(scene, point, 30).find(
-      ({street}) => street.kind === 'road',
-    );
-  const road = findRoad(door);
-  if (!road || road.distanceM < 5) {
-    return [];
+/** Looks obliquely at `door` from its road, so that the next doors are in view too. */
+const createObliquePose = (scene: Scene, door: LocalPoint): Pose | null => {
+  const road = findRoad(scene, door, MAX_SETBACK_M);
+  if (!road || road.distanceM < MIN_SETBACK_M) {
+    return null;
   }
   const across = getDirectionBetween(door, road.nearestPoint);
   const along = {east: across.north, north: -across.east};
-  const roadPoint = findRoad(
-    translatePoint(road.nearestPoint, along, road.distanceM + 3),
-  )?.nearestPoint;
-  const eye = translatePoint(roadPoint ?? road.nearestPoint, across, 1);
-  if (!isDoorVisible(scene, eye, door)) {
-    return [];
+  const eye = translatePoint(road.nearestPoint, along, road.distanceM + 3);
+  if (!findRoad(scene, eye, 1)) {
+    return null;
   }
-  const getBearingDeg = ({east, north}: LocalPoint) =>
-    getVectorBearingDeg(east - eye.east, north - eye.north);
-  const pose = {
+  return {
     position: toCoordinates(scene.frame, eye),
-    headingDeg: getBearingDeg(door),
+    headingDeg: getVectorBearingDeg(
+      door.east - eye.east,
+      door.north - eye.north,
+    ),
     pitchDeg: 0,
   };
-  const doorCount = findNearestAddresses(
-    scene,
-    pose.position,
-    MAX_DOOR_DISTANCE_M,
-    Infinity,
-  ).filter(
-    ({anchor}) =>
-      Math.abs(getAngleDifferenceDeg(pose.headingDeg, getBearingDeg(anchor))) <=
-        HALF_FIELD_OF_VIEW_DEG && isDoorVisible(scene, eye, anchor),
-  ).length;
-  return [{pose, doorCount}];
 };
 
-/** The pose with the most numbered doors in view, among some near the middle of the area. */
+/** A pose in a street near the middle of the tile with the most addresses. */
 export const findStartPose = (tiles: Tile[]): Pose => {
-  const points = tiles.flatMap(tile => tile.points);
-  if (points.length === 0) {
+  const [tile] = tiles.toSorted((a, b) => b.points.length - a.points.length);
+  if (!tile?.points.length) {
     throw new Error('AREA_FILE must contain at least one address');
   }
-  const getMedian = (axis: 'lat' | 'lng') =>
-    points.map(point => point[axis]).sort((a, b) => a - b)[
-      Math.floor(points.length / 2)
-    ];
-  const position = {lat: getMedian('lat'), lng: getMedian('lng')};
-  // A scene's frame is centred on its first tile.
-  const scene = buildScene(
-    tiles.toSorted((a, b) => b.points.length - a.points.length),
+  const scene = buildScene([tile]);
+  const position = scene.frame.origin;
+  return (
+    findNearestAddresses(scene, position, 1000, 200)
+      .map(({anchor}) => createObliquePose(scene, anchor))
+      .find(Boolean) ?? {position, headingDeg: 0, pitchDeg: 0}
   );
-  const [best] = findNearestAddresses(scene, position, 1000, CANDIDATE_COUNT)
-    .flatMap(({anchor}) => createCandidate(scene, anchor))
-    .sort((a, b) => b.doorCount - a.doorCount);
-  return best?.pose ?? {position, headingDeg: 0, pitchDeg: 0};
 };

@@ -5,14 +5,14 @@ import type {
   CameraPreviewProps,
   CameraState,
 } from '../../services/interfaces/arCamera';
+import {useLatestCallback} from '../../utils/useLatestCallback';
 import {useObservable} from '../../utils/useObservable';
 import {simulator} from '../simulator/simulator';
 import type {SimulatorState} from '../simulator/simulatorState';
 import {sampleDepth} from '../street/depthSamples';
-import {drawStreet, drawTorchLight} from '../street/drawStreet';
+import {drawStreet} from '../street/drawStreet';
 import {nearbyStreet} from '../street/nearbyStreet';
 import {FOCAL_LENGTH_RATIO} from '../street/pinholeCamera';
-import {useLatestCallback} from '../../utils/useLatestCallback';
 
 const DEPTH_INTERVAL_MS = 200;
 
@@ -75,12 +75,9 @@ const CameraPreview = ({
     if (camera === 'running') {
       const context = canvasRef.current!.getContext('2d')!;
       drawStreet(context, model, viewpoint);
-      if (isTorchOn) {
-        drawTorchLight(context);
-      }
       return () => context.reset();
     }
-  }, [camera, model, viewpoint, isTorchOn, size]);
+  }, [camera, model, viewpoint, size]);
 
   useEffect(() => {
     if (isRunning && isWallDetectionOn) {
@@ -91,7 +88,7 @@ const CameraPreview = ({
 
   return (
     <View
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, isTorchOn && styles.torchLight]}
       onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
       <canvas
         ref={canvasRef}
@@ -101,5 +98,7 @@ const CameraPreview = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({torchLight: {filter: 'brightness(1.2)'}});
 
 export default CameraPreview;

@@ -74,16 +74,6 @@ const drawSky = (context: CanvasRenderingContext2D, pitchDeg: number): void => {
   context.fillRect(0, 0, width, height);
 };
 
-export const drawTorchLight = (context: CanvasRenderingContext2D): void => {
-  const {width, height} = context.canvas;
-  const [x, y] = [width / 2, height / 2];
-  const gradient = context.createRadialGradient(x, y, 0, x, y, 0.7 * width);
-  gradient.addColorStop(0, '#fff8e080');
-  gradient.addColorStop(1, '#fff8e000');
-  context.fillStyle = gradient;
-  context.fillRect(0, 0, width, height);
-};
-
 export const drawStreet = (
   context: CanvasRenderingContext2D,
   model: StreetModel,

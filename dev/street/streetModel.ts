@@ -4,7 +4,7 @@ import {
   type LocalFrame,
   type LocalPoint,
 } from '../../domain/geo/localFrame';
-import {findBuildings, type Building} from '../../domain/scene/buildings';
+import {findBuildings} from '../../domain/scene/buildings';
 import {buildScene, type Scene} from '../../domain/scene/buildScene';
 import {toLocalPath} from '../../domain/scene/localPath';
 import {
@@ -68,21 +68,6 @@ const addDoor = (walls: Wall[], position: LocalPoint): void => {
   }
 };
 
-const addStreetFacingDoor = (
-  scene: Scene,
-  {center}: Building,
-  walls: Wall[],
-): void => {
-  const road = findNearbyStreets(scene, center, 40).find(
-    ({street}) => street.kind === 'road',
-  );
-  const centers = walls.filter(canHoldDoor).map(wall => wall.center);
-  const position = road && findNearestPoint(centers, road.nearestPoint);
-  if (position) {
-    addDoor(walls, position);
-  }
-};
-
 const createRoads = (scene: Scene, center: LocalPoint): Road[] =>
   findNearbyStreets(scene, center, VIEW_DISTANCE_M).flatMap(
     ({street: {path, kind}}) => {
@@ -137,11 +122,6 @@ export const buildStreetModel = (
       door,
     );
   }
-  wallsByBuilding.forEach((walls, building) => {
-    if (walls.every(({doorOffsetsM}) => doorOffsetsM.length === 0)) {
-      addStreetFacingDoor(scene, building, walls);
-    }
-  });
 
   const builtAreaM2 = buildings.reduce(
     (sum, building) => sum + getAreaM2(building),

@@ -15,7 +15,7 @@ const openWithPanel = async (app, page) => {
 test('a change in the simulator panel reaches the app', async ({app, page}) => {
   const phone = await openWithPanel(app, page);
 
-  await page.getByLabel('Language').selectOption('Japanese');
+  await page.getByLabel('Language').selectOption('ja-JP');
 
   await expect(phone.getByRole('tab', {name: '設定'})).toBeVisible();
 });

@@ -5,7 +5,6 @@ const NON_LOOPBACK_URL = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 
 /** Errors that libraries log only in a browser. */
 const BROWSER_ONLY_ERRORS = [
-  /BackHandler is not supported on web/,
   /non-boolean attribute[^]*collapsable/,
   // Chromium logs the tile server's reply for a tile that it does not cover.
   /Failed to load resource.*404.*\/16\/\d+\/\d+$/,

@@ -1,6 +1,5 @@
-import {createRoot} from 'react-dom/client';
 import {installPoseControls} from '../simulator/poseControls';
-import SimulatorPanel from './SimulatorPanel';
+import {createPanel} from './createPanel';
 
 const NOTICE_DURATION_MS = 5000;
 
@@ -14,5 +13,4 @@ window.addEventListener('message', ({data}) => {
 });
 
 installPoseControls();
-
-createRoot(document.getElementById('panel')!).render(<SimulatorPanel />);
+createPanel(document.getElementById('controls')!);
