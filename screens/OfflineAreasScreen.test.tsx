@@ -1,14 +1,20 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import StorageRows from '../components/OfflinePartials/StorageRows';
 import {DAY_MS} from '../domain/durations';
+import {buildAddressPoint} from '../test/builders';
 import {buildTileWithAddress} from '../test/fakes/fakeTileSources';
 import {createMemoryStorage} from '../test/fakes/memoryStorage';
-import {buildAddressPoint} from '../test/builders';
 import {buildBookmark, buildRecordRows} from '../test/recordBuilders';
-import {renderApp} from '../test/renderApp';
+import {pressButton, renderLaunched} from '../test/renderLaunched';
 import {buildReturningUserRows} from '../test/returningUser';
 import {buildLoadedTile, startTileServices} from '../test/tileServices';
+import OfflineAreasScreen from './OfflineAreasScreen';
+
+const AREAS_SCREEN = <OfflineAreasScreen navigation={{goBack: jest.fn()}} />;
 
 let services;
+
+beforeAll(() => jest.useFakeTimers());
 
 beforeEach(() => {
   const rows = {
@@ -25,21 +31,10 @@ const saveArea = (...tileKeys) =>
     onProgress: () => {},
   });
 
-const pressButton = async name =>
-  fireEvent.press((await screen.findAllByRole('button', {name}))[0]);
-
-/** Without a position fix, so that no other tile is downloaded. */
-const openSettings = async (elapsedDays = 0) => {
+const renderAfterDays = (element, dayCount) => {
   const {storage, config, httpClient, isOnline} = services;
-  await renderApp({
-    storage,
-    config,
-    httpClient,
-    isOnline,
-    clock: {getTimeMs: () => Date.now() + elapsedDays * DAY_MS},
-    location: {watchPosition: () => () => {}},
-  });
-  fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+  return renderLaunched(element, {storage, config, httpClient, isOnline});
 };
 
 const listKeys = async pattern =>
@@ -47,8 +42,7 @@ const listKeys = async pattern =>
 
 test('renews an expired area on Refresh', async () => {
   await saveArea('16/1/1');
-  await openSettings(31);
-  await pressButton('Offline areas, 1');
+  await renderAfterDays(AREAS_SCREEN, 31);
   await screen.findByText(/^Expired/);
 
   await pressButton('Refresh');
@@ -62,8 +56,7 @@ test('renews an expired area on Refresh', async () => {
 test('reports a failed refresh and keeps the area as it was', async () => {
   await saveArea('16/1/1');
   services.isOnline.setValue(false);
-  await openSettings(10);
-  await pressButton('Offline areas, 1');
+  await renderAfterDays(AREAS_SCREEN, 10);
 
   await pressButton('Refresh');
 
@@ -74,10 +67,9 @@ test('reports a failed refresh and keeps the area as it was', async () => {
 test('deletes only the tiles that no other area contains', async () => {
   await saveArea('16/1/1', '16/2/1');
   await saveArea('16/2/1', '16/3/1');
-  await openSettings();
-  await pressButton('Offline areas, 2');
+  await renderAfterDays(AREAS_SCREEN, 0);
 
-  await pressButton('Delete');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Delete'})[0]);
   await pressButton('Delete area');
 
   await screen.findByText('Linden Street');
@@ -86,13 +78,22 @@ test('deletes only the tiles that no other area contains', async () => {
   expect(tileKeys).toContain('tile/16/2/1/0');
 });
 
+test('the Settings row counts the areas and opens the list', async () => {
+  await saveArea('16/1/1');
+  const {navigation} = await renderAfterDays(<StorageRows />, 0);
+
+  await pressButton('Offline areas, 1');
+
+  expect(navigation.navigate).toHaveBeenCalledWith('OfflineAreas');
+});
+
 test('clears cached tiles and geocoder answers, and keeps bookmarks and areas', async () => {
   await saveArea('16/1/1');
   await services.tileCache.writeTile(
     buildLoadedTile(buildTileWithAddress('16/2/1')),
   );
   await services.geocoderCache.addPoint(buildAddressPoint());
-  await openSettings();
+  await renderAfterDays(<StorageRows />, 0);
 
   await pressButton('Clear cache, 1 KB');
   await pressButton('Clear 1 KB');

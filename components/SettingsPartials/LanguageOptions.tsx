@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext';
 import {resolveLanguage} from '../../domain/resolveLanguage';
+import {LANGUAGE_OPTIONS} from '../../models/settings';
 import AppText from '../Reusable/AppText';
 import SettingPicker from './SettingPicker';
 
@@ -10,10 +11,14 @@ const LanguageOptions = () => {
   const language = t(
     `settings.options.${resolveLanguage('auto', languageTags)}`,
   );
+  const options = LANGUAGE_OPTIONS.map(value => ({
+    value,
+    label: t(`settings.options.${value}`),
+  }));
 
   return (
     <>
-      <SettingPicker setting="language" />
+      <SettingPicker setting="language" options={options} />
       <AppText variant="small" isMuted>
         {t('settings.hints.language', {language})}
       </AppText>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
 import {radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
+import {MINI_MAP_SIZE_OPTIONS} from '../../models/settings';
 import {useStoreSelector} from '../../redux/hooks/storeHooks';
 import {MINI_MAP_SIZES} from '../MapPartials/miniMapSizes';
 import AppText from '../Reusable/AppText';
@@ -15,6 +16,10 @@ const MiniMapSizeOptions = () => {
   const size = useStoreSelector(
     state => MINI_MAP_SIZES[state.settings.miniMapSize],
   );
+  const options = MINI_MAP_SIZE_OPTIONS.map(value => ({
+    value,
+    label: t(`settings.sizeNames.${value}`),
+  }));
 
   return (
     <>
@@ -40,7 +45,7 @@ const MiniMapSizeOptions = () => {
           </Svg>
         </View>
       </View>
-      <SettingPicker setting="miniMapSize" />
+      <SettingPicker setting="miniMapSize" options={options} />
       <AppText variant="small" isMuted>
         {t('settings.hints.miniMapSize')}
       </AppText>

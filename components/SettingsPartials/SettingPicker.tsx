@@ -3,19 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {FONT_FAMILY, radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
-import {LANGUAGE_OPTIONS, MINI_MAP_SIZE_OPTIONS} from '../../models/settings';
 import {useStoreDispatch, useStoreSelector} from '../../redux/hooks/storeHooks';
 import {changeSettings} from '../../redux/slices/settingsSlice';
 
-const OPTIONS_BY_SETTING = {
-  language: LANGUAGE_OPTIONS,
-  miniMapSize: MINI_MAP_SIZE_OPTIONS,
+type SettingPickerProps = {
+  setting: 'language' | 'miniMapSize';
+  options: {value: string; label: string}[];
 };
 
-type SettingPickerProps = {setting: keyof typeof OPTIONS_BY_SETTING};
-
 /** A wheel on iOS, and a dropdown in an outlined field on Android. */
-const SettingPicker = ({setting}: SettingPickerProps) => {
+const SettingPicker = ({setting, options}: SettingPickerProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const dispatch = useStoreDispatch();
@@ -35,11 +32,11 @@ const SettingPicker = ({setting}: SettingPickerProps) => {
         dropdownIconColor={colors.accent}
         style={[styles.picker, itemColors]}
         itemStyle={{color: colors.text}}>
-        {OPTIONS_BY_SETTING[setting].map(value => (
+        {options.map(({value, label}) => (
           <Picker.Item
             key={value}
             value={value}
-            label={t(`settings.options.${value}`)}
+            label={label}
             style={itemColors}
           />
         ))}

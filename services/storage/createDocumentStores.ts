@@ -17,7 +17,7 @@ export const ENTITLEMENT_FORMAT: DocumentFormat<Entitlement> = {
   schema: entitlementSchema,
 };
 
-export const SESSION_FORMAT: DocumentFormat<Session> = {
+const SESSION_FORMAT: DocumentFormat<Session> = {
   key: 'session',
   version: 1,
   schema: sessionSchema,
