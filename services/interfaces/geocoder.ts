@@ -1,6 +1,6 @@
 import type {Address} from '../../models/addressPoint';
 
-export type GeocodedAddress = Pick<
+type GeocodedAddress = Pick<
   Address,
   'houseNumber' | 'street' | 'shortAddress' | 'fullAddress'
 >;

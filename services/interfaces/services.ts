@@ -16,9 +16,9 @@ import type {Sharing} from './sharing';
 /** Wall-clock time, which the user can change. */
 export type Clock = {getTimeMs(): number};
 
-export type Haptics = {playTick(): void; playSuccess(): void};
+type Haptics = {playTick(): void; playSuccess(): void};
 
-export type KeepAwake = {activate(): void; deactivate(): void};
+type KeepAwake = {activate(): void; deactivate(): void};
 
 export type SystemSettings = {
   /** BCP 47 tags, most preferred first. */

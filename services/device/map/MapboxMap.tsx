@@ -21,7 +21,7 @@ const MapboxMap = (props: MapboxMapProps) => {
   const map = useRef<MapView>(null);
   const [initialCamera] = useState(camera);
 
-  // Apple Maps never sets `isGesture`, so a touch since the last animation stands for it.
+  // Apple Maps never sets `isGesture`, so a touch since the last animation counts as a gesture.
   const wasTouched = useRef(false);
   const recordTouch = () => {
     wasTouched.current = true;

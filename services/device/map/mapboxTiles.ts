@@ -17,7 +17,7 @@ export const getTileUrlTemplate = (
   return `https://api.mapbox.com/styles/v1/mapbox/${style}/tiles/256/${TILE_PATH_TEMPLATE}@2x?${query}`;
 };
 
-/** UrlTile has no error event, so a refused token or a dead connection shows only here. */
+/** UrlTile has no error event, so only this request detects a rejected token or a network failure. */
 export const canLoadTile = (
   urlTemplate: string,
   position: Coordinates,
