@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {splitIntoBatches} from '../../utils/arrays';
 import type {KeyValueStorage} from '../interfaces/keyValueStorage';
 
 /** Names the SQLite file that holds the user's records. Changing it loses them. */
@@ -6,14 +7,6 @@ const DATABASE_NAME = 'doorplate';
 
 /** Each key is one SQL variable, and SQLite allows 999 before Android 12. */
 const MAX_BATCH_SIZE = 999;
-
-const splitIntoBatches = <Item>(items: Item[]): Item[][] => {
-  const batches = [];
-  for (let index = 0; index < items.length; index += MAX_BATCH_SIZE) {
-    batches.push(items.slice(index, index + MAX_BATCH_SIZE));
-  }
-  return batches;
-};
 
 export const createStorage = (): KeyValueStorage => {
   const database = createAsyncStorage(DATABASE_NAME);
@@ -24,18 +17,19 @@ export const createStorage = (): KeyValueStorage => {
     getAllKeys: () => database.getAllKeys(),
     getMany: async keys => {
       const rows = {};
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_BATCH_SIZE)) {
         Object.assign(rows, await database.getMany(batch));
       }
       return rows;
     },
     setMany: async entries => {
-      for (const batch of splitIntoBatches(Object.entries(entries))) {
+      const rows = Object.entries(entries);
+      for (const batch of splitIntoBatches(rows, MAX_BATCH_SIZE)) {
         await database.setMany(Object.fromEntries(batch));
       }
     },
     removeMany: async keys => {
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_BATCH_SIZE)) {
         await database.removeMany(batch);
       }
     },
