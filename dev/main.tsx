@@ -7,6 +7,7 @@ import {installPoseControls} from './simulator/poseControls';
 import {applySeed} from './simulator/seed';
 import {simulator, updateSimulator} from './simulator/simulator';
 import {installTextScaling} from './simulator/textScaling';
+import {installTouchEmulation} from './simulator/touchEmulation';
 import {createStandInServices} from './standIns/createStandInServices';
 import {database} from './standIns/storage';
 import {followPosition} from './street/nearbyStreet';
@@ -22,6 +23,7 @@ followPosition();
 installAppVisibility();
 installPoseControls();
 installTextScaling();
+installTouchEmulation();
 
 Object.assign(window, {
   testHooks: {simulator, updateSimulator, deviceOutput, database},
