@@ -2,6 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import LaunchGate from '../components/LaunchPartials/LaunchGate';
 import ToastHost from '../components/Reusable/ToastHost';
 import AppProviders from '../context/AppProviders';
+import {DAY_MS} from '../domain/durations';
 import RootNavigator from '../navigation/RootNavigator';
 import {openSheet, type SheetRequest} from '../redux/slices/sheetSlice';
 import {createStore} from '../redux/store/createStore';
@@ -11,7 +12,7 @@ import {createMemoryStorage} from './fakes/memoryStorage';
 import {buildRecordRows} from './recordBuilders';
 import {buildReturningUserRows} from './returningUser';
 
-const EXPIRED_TRIAL_AGE_MS = 31 * 24 * 60 * 60 * 1000;
+const EXPIRED_TRIAL_AGE_MS = 31 * DAY_MS;
 
 /** Renders the app's screens with `items` saved, and exposes the store that App keeps private. */
 export const renderWithItems = async ({

@@ -5,7 +5,7 @@ export type Observable<Value> = {
   subscribe(listener: () => void): () => void;
 };
 
-export type MutableObservable<Value> = Observable<Value> & {
+type MutableObservable<Value> = Observable<Value> & {
   /** Notifies the listeners unless `value` is the current value. */
   setValue(value: Value): void;
 };

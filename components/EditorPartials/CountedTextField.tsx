@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {MIN_TOUCH_SIZE, radii} from '../../assets/tokens';
 import {useTheme} from '../../context/ThemeContext';
+import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import AppTextInput from '../Reusable/AppTextInput';
 import ErrorText from './ErrorText';
@@ -30,6 +31,7 @@ const CountedTextField = ({
 }: CountedTextFieldProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const length = [...inputProps.value].length;
   const isTooLong = length > maxLength;
@@ -58,7 +60,11 @@ const CountedTextField = ({
           multiline
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isCompact && styles.compactInput]}
+          style={[
+            styles.input,
+            isCompact && styles.compactInput,
+            isLargeText && styles.largeTextInput,
+          ]}
           {...inputProps}
         />
         <AppText
@@ -87,6 +93,8 @@ const styles = StyleSheet.create({
   // The maximum keeps the save button above the keyboard on a 568 dp screen.
   input: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
   compactInput: {minHeight: MIN_TOUCH_SIZE, maxHeight: MIN_TOUCH_SIZE},
+  // Two whole lines at the largest size.
+  largeTextInput: {maxHeight: 142},
   counter: {alignSelf: 'flex-end'},
 });
 

@@ -22,7 +22,7 @@ import Sheet from './Sheet';
 
 const INITIAL_DISTANCE_M = 10;
 
-/** On a shorter screen the full layout would cover the previewed bubble. */
+/** A shorter screen has the save button in the header, which leaves room for the keyboard and the preview. */
 const MIN_FULL_LAYOUT_HEIGHT = 800;
 
 type MemoSheetProps = {request: MemoRequest};
@@ -81,6 +81,7 @@ const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
       disabled={!v.is(memoTextSchema, text)}
       isBusy={isSubmitted}
       onPress={saveMemo}
+      style={styles.saveButton}
     />
   );
 
@@ -119,6 +120,9 @@ const MemoSheet = ({request: {origin, headingDeg}}: MemoSheetProps) => {
   );
 };
 
-const styles = StyleSheet.create({content: {gap: 12}});
+const styles = StyleSheet.create({
+  content: {gap: 12},
+  saveButton: {minWidth: 84},
+});
 
 export default MemoSheet;

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, processColor} from 'react-native';
+import {Modalize} from 'react-native-modalize';
 import {ORIGIN} from '../../test/builders';
 import {getBottomClearance, showKeyboard} from '../../test/keyboard';
 import {renderSheet} from '../../test/renderWithItems';
@@ -21,6 +22,14 @@ test('keeps its content above the keyboard', async () => {
   await showKeyboard(336);
 
   expect(getBottomClearance(screen.getByRole('adjustable'))).toBe(336);
+});
+
+test('gives a clear backdrop a colour, without which Android passes gestures through it', async () => {
+  await renderMemoSheet();
+
+  const {overlayStyle} = screen.UNSAFE_getByType(Modalize).props;
+
+  expect(processColor(overlayStyle.backgroundColor)).toBeGreaterThan(0);
 });
 
 test('closes on the back button', async () => {

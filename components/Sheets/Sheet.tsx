@@ -130,7 +130,9 @@ const Sheet = ({
 const styles = StyleSheet.create({
   container: {position: 'absolute', inset: 0, overflow: 'hidden'},
   backdrop: {backgroundColor: brandColors.scrim},
-  clearBackdrop: {backgroundColor: 'transparent'},
+  // On Android, a gesture passes through a transparent view whose handlers are
+  // disabled, and a long press on the camera would replace an unsaved memo.
+  clearBackdrop: {backgroundColor: 'rgba(0, 0, 0, 0.01)'},
   sheet: {borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
   content: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16},
 });

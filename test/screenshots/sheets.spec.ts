@@ -59,6 +59,7 @@ captureState('memo-empty', fixtures => openMemoSheet(fixtures, ''));
 
 captureState('memo-typed', fixtures => openMemoSheet(fixtures, 'Gate code 12'));
 
+// The shortened viewport selects the compact layout, which a tall phone does not use.
 captureState(
   'memo-keyboard',
   fixtures => openMemoSheet(fixtures, 'Gate code 12'),
