@@ -1,34 +1,45 @@
+import {Readable} from 'node:stream';
 import type {Client, QueryResultRow} from 'pg';
 import type {ImportContext} from './runImport';
 
 const INSERT_BATCH_SIZE = 2000;
 
-/** Inserts objects whose keys are the columns of `table`. Returns the row count. */
-export const insertRows = async (
-  {client, reportProgress}: ImportContext,
-  table: string,
-  rows: AsyncIterable<object> | Iterable<object>,
-): Promise<number> => {
-  let rowCount = 0;
+type Rows = AsyncIterable<object> | Iterable<object>;
+
+async function* groupIntoBatches(rows: Rows): AsyncGenerator<object[]> {
   let batch: object[] = [];
-  const insertBatch = async () => {
+  for await (const row of rows) {
+    if (batch.push(row) === INSERT_BATCH_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  yield batch;
+}
+
+/**
+ * Inserts objects whose keys are the columns of `table`, and returns the row count.
+ * The caller runs ANALYZE, which autovacuum does not do for a temporary table.
+ */
+export const insertRows = async (
+  {client, progress}: ImportContext,
+  table: string,
+  rows: Rows,
+): Promise<number> => {
+  // A stream reads ahead, so the next batch is parsed during each insert.
+  const batches: AsyncIterable<object[]> = Readable.from(
+    groupIntoBatches(rows),
+    {highWaterMark: 1},
+  );
+  let rowCount = 0;
+  for await (const batch of batches) {
     await client.query(
       `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`,
       [JSON.stringify(batch)],
     );
     rowCount += batch.length;
-    batch = [];
-    reportProgress(`Rows of ${table}`, rowCount);
-  };
-
-  for await (const row of rows) {
-    if (batch.push(row) === INSERT_BATCH_SIZE) {
-      await insertBatch();
-    }
+    progress.addCount(batch.length);
   }
-  await insertBatch();
-  // Autovacuum does not analyze temporary tables.
-  await client.query(`ANALYZE ${table}`);
   return rowCount;
 };
 

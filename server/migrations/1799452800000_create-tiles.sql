@@ -6,14 +6,15 @@ CREATE TABLE tiles (
   -- The reply's JSON, gzipped.
   body bytea NOT NULL,
   -- The towns whose survey points are in the body.
-  town_ids text[] NOT NULL,
+  town_ids text[] COLLATE "C" NOT NULL,
   PRIMARY KEY (y, x)
 );
 
 -- The body is compressed already.
 ALTER TABLE tiles ALTER COLUMN body SET STORAGE EXTERNAL;
 
-CREATE INDEX tiles_town_ids ON tiles USING gin (town_ids);
+-- An import looks up each town, and with fastupdate each lookup would scan the pending list.
+CREATE INDEX tiles_town_ids ON tiles USING gin (town_ids) WITH (fastupdate = off);
 
 -- Runs of tiles that lie wholly inside an imported extract. A covered tile
 -- without data has no row in tiles.

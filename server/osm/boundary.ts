@@ -51,13 +51,10 @@ export const parsePoly = (text: string): BoundaryRing[] => {
     } else {
       const [lng, lat] = line.split(/\s+/).map(parseNumber);
       if (!v.is(coordinatesSchema, {lat, lng})) {
+        const lineNumber = index + 1;
+        const received = JSON.stringify(line.slice(0, 60));
         throw new Error(
-          `line ${
-            index + 1
-          }: expected a longitude and a latitude, received "${line.slice(
-            0,
-            60,
-          )}"`,
+          `line ${lineNumber}: expected a longitude and a latitude, received ${received}`,
         );
       }
       ring.vertices.push({lat, lng});

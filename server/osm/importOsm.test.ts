@@ -29,7 +29,8 @@ describeWithDatabase('importOsm', database => {
     database.runImporter(context =>
       importOsm(context, path, box ? [parseBoundingBox(box)] : []),
     );
-  const importElements = (oplLines, box) => importFile(writePbf(oplLines), box);
+  const importElements = (oplLines, box) =>
+    importFile(writePbf(oplLines, WHOLE_AREA), box);
   const listHouseNumbers = async () =>
     (await database.requestTile(TILE_KEY)).points.map(
       point => point.houseNumber,
@@ -128,7 +129,7 @@ describeWithDatabase('importOsm', database => {
   test.each([WHOLE_AREA, undefined])(
     'a repeated import with the boundary %s stores the same bytes',
     async box => {
-      const path = writePbf([WEST_HOUSE, EAST_HOUSE]);
+      const path = writePbf([WEST_HOUSE, EAST_HOUSE], WHOLE_AREA);
       await importFile(path, box);
       const expectedRows = await database.readAllRows();
 
@@ -138,20 +139,49 @@ describeWithDatabase('importOsm', database => {
     },
   );
 
-  test("refuses another region's boundary", async () => {
-    await expect(importElements([WEST_HOUSE], '1.8,47.8,2,48')).rejects.toThrow(
+  test.each([
+    ['its header', WHOLE_AREA],
+    ['its nodes', undefined],
+  ])(
+    'refuses a boundary that exceeds the bounding box of %s',
+    async (_description, headerBox) => {
+      await expect(
+        importFile(writePbf([WEST_HOUSE], headerBox), '-3,51,-2,52'),
+      ).rejects.toThrow(
+        "extract.osm.pbf: the boundary exceeds the file's bounding box",
+      );
+    },
+  );
+
+  test('refuses a boundary that encloses no data', async () => {
+    await expect(
+      importElements([WEST_HOUSE], '-2.52,51.44,-2.5,51.48'),
+    ).rejects.toThrow(
       'extract.osm.pbf: the file has no data inside the boundary',
     );
   });
 
-  test('a truncated file is refused and changes nothing', async () => {
-    await importElements([WEST_HOUSE], WHOLE_AREA);
-    const path = writePbf([EAST_HOUSE]);
-    truncateSync(path, statSync(path).size - 10);
-
-    await expect(importFile(path, WHOLE_AREA)).rejects.toThrow(
-      /extract\.osm\.pbf: .*EOF/,
+  test('refuses a file that ends after its first block of nodes', async () => {
+    const nodes = Array.from({length: 8000}, (_, index) =>
+      formatNode(index + 1, 0, 0),
     );
-    expect(await listHouseNumbers()).toEqual(['1']);
+
+    await expect(importElements(nodes, WHOLE_AREA)).rejects.toThrow(
+      'extract.osm.pbf: the file has no relations, so it is truncated',
+    );
   });
+
+  test.each([WHOLE_AREA, undefined])(
+    'with the boundary %s a truncated file is refused and changes nothing',
+    async box => {
+      await importElements([WEST_HOUSE], box);
+      const path = writePbf([EAST_HOUSE], WHOLE_AREA);
+      truncateSync(path, statSync(path).size - 10);
+
+      await expect(importFile(path, box)).rejects.toThrow(
+        /extract\.osm\.pbf: .*EOF/,
+      );
+      expect(await listHouseNumbers()).toEqual(['1']);
+    },
+  );
 });

@@ -33,7 +33,7 @@ export const stageElements = async (
   context: ImportContext,
   elements: AsyncIterable<OsmElement>,
 ): Promise<number> => {
-  const {client} = context;
+  const {client, progress} = context;
   await client.query(`
     CREATE TEMPORARY TABLE osm_elements (
       id text, element text, chunks json, member_ids text[], needs_all_members boolean
@@ -43,7 +43,10 @@ export const stageElements = async (
     'osm_elements',
     createRows(elements),
   );
+  progress.startStep('Grouping the elements by area');
   await client.query(`
+    ANALYZE osm_elements (id, member_ids, needs_all_members);
+
     CREATE TEMPORARY TABLE chunk_elements AS
     WITH memberships AS (
       SELECT id AS parent_id, unnest(member_ids) AS member_id, needs_all_members

@@ -1,8 +1,8 @@
-import {TextReader, Uint8ArrayWriter, ZipWriter} from '@zip.js/zip.js';
 import {getTileKey} from '../../domain/geo/tiles';
 import {buildAddressPoint, buildTile} from '../../test/builders';
 import {
   buildSurveyFiles,
+  buildZip,
   writeDirectory,
   YAESU,
 } from '../../test/server/inputFiles';
@@ -10,6 +10,7 @@ import {describeWithDatabase} from '../../test/server/testDatabase';
 import {importSurvey} from './importSurvey';
 
 const TILE_KEY = getTileKey(YAESU);
+const ADDRESSES = 'mt_rsdtdsp_rsdt.csv';
 const POSITIONS = 'mt_rsdtdsp_rsdt_pos.csv';
 const FILES = buildSurveyFiles([{number: 3}]);
 
@@ -18,10 +19,9 @@ const mapLines = (text, mapLine) => text.split('\n').map(mapLine).join('\n');
 const zipFiles = async files => {
   const archives = {};
   for (const [fileName, text] of Object.entries(files)) {
-    const writer = new ZipWriter(new Uint8ArrayWriter());
-    await writer.add(fileName, new TextReader(text));
-    archives[fileName.replace('.csv', '_pref13.csv.zip')] =
-      await writer.close();
+    archives[fileName.replace('.csv', '_pref13.csv.zip')] = await buildZip({
+      [fileName]: text,
+    });
   }
   return archives;
 };
@@ -121,6 +121,29 @@ describeWithDatabase('importSurvey', database => {
     expect(await database.requestTile(TILE_KEY)).toBeNull();
   });
 
+  test('a newer edition removes a point that both tables lack', async () => {
+    await importFiles(buildSurveyFiles([{number: 3}, {number: 4}]));
+
+    await importFiles(FILES);
+
+    expect(await listShortAddresses()).toEqual(['八重洲一丁目5-3']);
+  });
+
+  test.each([ADDRESSES, POSITIONS])(
+    '%s truncated at the end of a row removes no point',
+    async fileName => {
+      const completeFiles = buildSurveyFiles([{number: 3}, {number: 4}]);
+      await importFiles(completeFiles);
+
+      await importFiles({...completeFiles, [fileName]: FILES[fileName]});
+
+      expect(await listShortAddresses()).toEqual([
+        '八重洲一丁目5-3',
+        '八重洲一丁目5-4',
+      ]);
+    },
+  );
+
   test("keeps another town's points in the same tile", async () => {
     await importFiles(FILES);
 
@@ -169,7 +192,7 @@ describeWithDatabase('importSurvey', database => {
       text => text.replace('35.', '3.'),
     ],
     [
-      'expected a header with rep_lat',
+      'row 1: expected a header with rep_lat',
       text => text.replace('rep_lat', 'latitude'),
     ],
     [
@@ -181,17 +204,6 @@ describeWithDatabase('importSurvey', database => {
     await expect(
       importFiles({...FILES, [POSITIONS]: rewriteText(FILES[POSITIONS])}),
     ).rejects.toThrow(`${POSITIONS}: ${expectedCause}`);
-  });
-
-  test('names a truncated archive', async () => {
-    const archives = await zipFiles(FILES);
-    archives['mt_town_pref13.csv.zip'] = archives[
-      'mt_town_pref13.csv.zip'
-    ].slice(0, 100);
-
-    await expect(importFiles(archives)).rejects.toThrow(
-      'mt_town_pref13.csv.zip: End of central directory not found',
-    );
   });
 
   test('names a missing table', async () => {

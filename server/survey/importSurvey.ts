@@ -1,5 +1,6 @@
 import type {Client} from 'pg';
 import {formatTileKey, type TileIndex} from '../../domain/geo/tiles';
+import type {AddressPoint} from '../../models/addressPoint';
 import {createFileError} from '../errors';
 import {readBatches} from '../importer/batches';
 import type {ImportSummary} from '../importer/progress';
@@ -16,28 +17,34 @@ import {
 const TILE_BATCH_SIZE = 16;
 
 type OutcomeCounts = Record<
-  'total' | 'served' | 'abolished' | 'noTown' | 'noPosition',
+  'total' | 'served' | 'abolished' | 'noTown' | 'noPosition' | 'noAddress',
   number
 >;
 
 type TileRow = TileIndex & {
   addresses: SurveyAddress[];
   namesByTownId: Record<string, TownNames>;
+  /** For each stored town that is replaced, the ids that lack an address row or a position. */
+  unmatchedIdsByTownId: Partial<Record<string, string[]>> | null;
 };
-
-const REPLACED_TOWNS_QUERY =
-  "SELECT DISTINCT town_id FROM survey_rows WHERE outcome IN ('served', 'abolished')";
 
 /** Includes the stored tiles of the replaced towns, whose points may be gone. */
 const TILES_QUERY = `
-  SELECT x, y, coalesce(addresses, '[]') AS addresses,
-    (SELECT json_object_agg(town_id, names) FROM unique_towns WHERE town_id = ANY (town_ids)) AS "namesByTownId"
-  FROM (
+  WITH imported AS (
     SELECT x, y, array_agg(DISTINCT town_id) AS town_ids,
       json_agg(json_build_array(id, block, number, lat, lng)) AS addresses
     FROM survey_rows WHERE outcome = 'served' GROUP BY x, y
-  ) AS imported
-  FULL JOIN (SELECT x, y FROM tiles WHERE town_ids && ARRAY(${REPLACED_TOWNS_QUERY})) AS stored USING (x, y)`;
+  ), replaced_towns AS (
+    SELECT town_id,
+      array_agg(id) FILTER (WHERE outcome IN ('noAddress', 'noPosition')) AS unmatched_ids
+    FROM survey_rows GROUP BY town_id HAVING bool_or(outcome IN ('served', 'abolished'))
+  ), stored AS (
+    SELECT x, y, json_object_agg(town_id, coalesce(unmatched_ids, '{}')) AS "unmatchedIdsByTownId"
+    FROM replaced_towns JOIN tiles ON town_ids @> ARRAY[town_id] GROUP BY x, y
+  )
+  SELECT x, y, coalesce(addresses, '[]') AS addresses, "unmatchedIdsByTownId",
+    (SELECT json_object_agg(town_id, names) FROM unique_towns WHERE town_id = ANY (town_ids)) AS "namesByTownId"
+  FROM imported FULL JOIN stored USING (x, y)`;
 
 const countOutcomes = async (client: Client): Promise<OutcomeCounts> => {
   const {rows} = await client.query<[string, number]>({
@@ -51,27 +58,31 @@ const countOutcomes = async (client: Client): Promise<OutcomeCounts> => {
     abolished: 0,
     noTown: 0,
     noPosition: 0,
+    noAddress: 0,
     ...Object.fromEntries(rows),
   };
 };
 
 const createSurveyUpdate = (
-  {x, y, addresses, namesByTownId}: TileRow,
-  replacedTownIds: Set<string>,
+  {x, y, addresses, namesByTownId, unmatchedIdsByTownId}: TileRow,
   fetchedAt: string,
 ): TileUpdate => {
   const tileKey = formatTileKey({x, y});
   const importedPoints = addresses.map(address =>
     createSurveyPoint(address, namesByTownId, tileKey, fetchedAt),
   );
+  // A file that is truncated at the end of a row is valid CSV, so a point is
+  // removed only when it is abolished or both tables lack it.
+  const isRetained = (point: AddressPoint) => {
+    const unmatchedIds = unmatchedIdsByTownId?.[getTownId(point)];
+    return unmatchedIds === undefined || unmatchedIds.includes(point.id);
+  };
   return {
     x,
     y,
     updateLayers: ({osm, survey}) => ({
       osm,
-      survey: survey
-        .filter(point => !replacedTownIds.has(getTownId(point)))
-        .concat(importedPoints),
+      survey: survey.filter(isRetained).concat(importedPoints),
     }),
   };
 };
@@ -81,32 +92,27 @@ export const importSurvey = async (
   context: ImportContext,
   directory: string,
 ): Promise<ImportSummary> => {
-  const {client, reportProgress} = context;
+  const {client, progress} = context;
   const fetchedAt = (await stageSurvey(context, directory)).toISOString();
-  const {total, served, abolished, noTown, noPosition} = await countOutcomes(
-    client,
-  );
+  const {total, served, abolished, noTown, noPosition, noAddress} =
+    await countOutcomes(client);
   if (served === 0 && noTown + noPosition > 0) {
     throw createFileError(
       directory,
-      `the tables are of different regions: ${noTown} addresses have no town and ${noPosition} have no position`,
+      `the tables are truncated or of different regions: ${noTown} addresses have no town and ${noPosition} have no position`,
     );
   }
 
-  const towns = await client.query<{town_id: string}>(REPLACED_TOWNS_QUERY);
-  const replacedTownIds = new Set(towns.rows.map(row => row.town_id));
+  progress.startStep('Writing tiles', served);
   let tileCount = 0;
-  for await (const rows of readBatches<TileRow>(
-    client,
-    TILES_QUERY,
-    TILE_BATCH_SIZE,
-  )) {
+  const batches = readBatches<TileRow>(client, TILES_QUERY, TILE_BATCH_SIZE);
+  for await (const rows of batches) {
     await updateTiles(
       client,
-      rows.map(row => createSurveyUpdate(row, replacedTownIds, fetchedAt)),
+      rows.map(row => createSurveyUpdate(row, fetchedAt)),
     );
     tileCount += rows.length;
-    reportProgress('Tiles written', tileCount);
+    rows.forEach(row => progress.addCount(row.addresses.length));
   }
 
   return {
@@ -116,6 +122,7 @@ export const importSurvey = async (
     'Skipped, no position': noPosition,
     'Skipped, no town': noTown,
     'Skipped, duplicate': total - served - abolished - noPosition - noTown,
+    'Positions without an address row': noAddress,
     'Tiles written': tileCount,
   };
 };

@@ -3,22 +3,35 @@ import {readCsvRecords} from './readCsvRecords';
 
 const hasValue = (field: string): boolean => field.trim() !== '';
 
-const findColumnIndexes = (
+/** Returns a function that selects `columns` from a record. */
+const parseHeader = <Column extends string>(
   header: string[],
-  columns: readonly string[],
-): number[] => {
+  columns: readonly Column[],
+) => {
   const names = header.map(name =>
     name.trim().toLowerCase().replace(/[ -]/g, '_'),
   );
   const missingColumns = columns.filter(column => !names.includes(column));
   if (missingColumns.length > 0) {
-    throw new Error(
-      `expected a header with ${missingColumns.join(', ')}, received "${header
-        .join()
-        .slice(0, 60)}"`,
-    );
+    const expected = missingColumns.join(', ');
+    const received = JSON.stringify(header.join().slice(0, 60));
+    throw new Error(`expected a header with ${expected}, received ${received}`);
   }
-  return columns.map(column => names.indexOf(column));
+  const indexes = columns.map(column => names.indexOf(column));
+  const fieldCount = header.findLastIndex(hasValue) + 1;
+
+  return (fields: string[]): Record<Column, string> => {
+    if (fields.length < fieldCount || fields.slice(fieldCount).some(hasValue)) {
+      throw new Error(
+        `expected ${fieldCount} fields, received ${fields.length}; the file is truncated or malformed`,
+      );
+    }
+    const row = {} as Record<Column, string>;
+    columns.forEach((column, index) => {
+      row[column] = fields[indexes[index]].trim();
+    });
+    return row;
+  };
 };
 
 /** Streams the rows of a CSV file by header name. Rows without any value are skipped. */
@@ -27,48 +40,26 @@ export async function* readCsv<Column extends string, Result>(
   columns: readonly Column[],
   parseRow: (row: Record<Column, string>) => Result,
 ): AsyncGenerator<Result> {
-  let header: {indexes: number[]; fieldCount: number} | undefined;
+  let selectColumns: ReturnType<typeof parseHeader<Column>> | undefined;
   let rowNumber = 0;
-
-  const parseRecord = (
-    fields: string[],
-    {indexes, fieldCount}: NonNullable<typeof header>,
-  ) => {
-    try {
-      if (
-        fields.length < fieldCount ||
-        fields.slice(fieldCount).some(hasValue)
-      ) {
-        throw new Error(
-          `expected ${fieldCount} fields, received ${fields.length}; the file is truncated or malformed`,
-        );
-      }
-      const row = {} as Record<Column, string>;
-      columns.forEach(
-        (column, index) => (row[column] = fields[indexes[index]].trim()),
-      );
-      return parseRow(row);
-    } catch (error) {
-      throw new Error(`row ${rowNumber}: ${getErrorMessage(error)}`);
-    }
-  };
-
-  try {
-    for await (const fields of readCsvRecords(path)) {
+  for await (const records of readCsvRecords(path)) {
+    for (const fields of records) {
       rowNumber++;
       if (!fields.some(hasValue)) {
         continue;
       }
-      if (header) {
-        yield parseRecord(fields, header);
-      } else {
-        header = {
-          indexes: findColumnIndexes(fields, columns),
-          fieldCount: fields.findLastIndex(hasValue) + 1,
-        };
+      try {
+        if (selectColumns) {
+          yield parseRow(selectColumns(fields));
+        } else {
+          selectColumns = parseHeader(fields, columns);
+        }
+      } catch (error) {
+        throw createFileError(
+          path,
+          `row ${rowNumber}: ${getErrorMessage(error)}`,
+        );
       }
     }
-  } catch (error) {
-    throw createFileError(path, error);
   }
 }

@@ -1,32 +1,13 @@
-import {createReadStream, openAsBlob} from 'node:fs';
-import {pipeline, Readable} from 'node:stream';
-import type {ReadableStream as NodeReadableStream} from 'node:stream/web';
-import {BlobReader, ZipReader} from '@zip.js/zip.js';
-import {parse} from 'csv-parse';
+import {createReadStream} from 'node:fs';
+import {Readable} from 'node:stream';
+import Papa from 'papaparse';
+import {createFileError} from '../errors';
+import {readZippedCsv} from './readZippedCsv';
 
-/** Registry rows have under 1,000 bytes; a larger record means that the file is not such a table. */
-const MAX_RECORD_BYTES = 100_000;
+/** Registry rows have under 1,000 characters. An unclosed quote would buffer the rest of the file. */
+const MAX_RECORD_LENGTH = 100_000;
 
-async function* readZippedCsv(path: string): AsyncGenerator<Uint8Array> {
-  const entries = await new ZipReader(
-    new BlobReader(await openAsBlob(path)),
-  ).getEntries();
-  // macOS adds a `._NAME` metadata entry for each file.
-  const [entry, ...others] = entries.filter(({filename}) =>
-    /(^|\/)[^./][^/]*\.csv$/i.test(filename),
-  );
-  if (!entry || entry.directory || others.length > 0) {
-    throw new Error('expected exactly one .csv file in the archive');
-  }
-  const {readable, writable} = new TransformStream<Uint8Array, Uint8Array>();
-  const output = Readable.fromWeb(readable as NodeReadableStream);
-  entry
-    .getData(writable, {checkSignature: true})
-    .catch(error => output.destroy(error));
-  yield* output;
-}
-
-async function* decodeUtf8(chunks: AsyncIterable<Uint8Array>) {
+async function* decodeUtf8(chunks: AsyncIterable<Buffer>) {
   const decoder = new TextDecoder('utf-8', {fatal: true});
   for await (const chunk of chunks) {
     yield decoder.decode(chunk, {stream: true});
@@ -34,19 +15,53 @@ async function* decodeUtf8(chunks: AsyncIterable<Uint8Array>) {
   yield decoder.decode();
 }
 
-/** Streams the records of a UTF-8 CSV file, plain or zipped. */
-export const readCsvRecords = (path: string): AsyncIterable<string[]> =>
-  pipeline(
-    /\.zip$/i.test(path) ? readZippedCsv(path) : createReadStream(path),
-    decodeUtf8,
-    parse({
-      // The registry writes punctuation in full width, so none of these occurs in a value.
-      delimiter: [',', ';', '\t'],
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      max_record_size: MAX_RECORD_BYTES,
-    }),
-    // An error also destroys the parser, so the iteration reports it.
-    () => {},
-  );
+/** Papa Parse accepts one kind of line break in a file. */
+async function* normalizeLineBreaks(chunks: AsyncIterable<string>) {
+  let previousChunk = '';
+  for await (const chunk of chunks) {
+    const isCrLfSplit = previousChunk.endsWith('\r') && chunk.startsWith('\n');
+    yield chunk.slice(isCrLfSplit ? 1 : 0).replace(/\r\n?/g, '\n');
+    previousChunk = chunk;
+  }
+}
+
+/** Streams the records of a UTF-8 CSV file, plain or zipped, in batches. */
+export const readCsvRecords = (path: string): AsyncIterable<string[][]> => {
+  const bytes = /\.zip$/i.test(path)
+    ? readZippedCsv(path)
+    : createReadStream(path);
+  const text = Readable.from(normalizeLineBreaks(decodeUtf8(bytes)));
+  const batches = new Readable({
+    objectMode: true,
+    highWaterMark: 1,
+    read: () => text.resume(),
+  });
+  batches.on('close', () => text.destroy());
+
+  let readLength = 0;
+  let rowNumber = 1;
+  text.on('data', (chunk: string) => (readLength += chunk.length));
+  // Papa Parse's own Node stream emits record by record, at a tenth of this speed.
+  Papa.parse<string[]>(text, {
+    chunk: ({data, errors, meta}) => {
+      for (const {type, row = 0, message} of errors) {
+        // A later row is incomplete, and is parsed again with the next chunk.
+        if (type === 'Quotes' && row < data.length) {
+          throw new Error(`row ${rowNumber + row}: ${message}`);
+        }
+      }
+      rowNumber += data.length;
+      if (readLength - meta.cursor > MAX_RECORD_LENGTH) {
+        throw new Error(
+          `row ${rowNumber}: over ${MAX_RECORD_LENGTH} characters; a quote is unclosed, or the file is not CSV`,
+        );
+      }
+      if (!batches.push(data)) {
+        text.pause();
+      }
+    },
+    complete: () => batches.push(null),
+    error: error => batches.destroy(createFileError(path, error)),
+  });
+  return batches;
+};

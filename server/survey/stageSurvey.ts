@@ -1,5 +1,5 @@
 import {readdir, stat} from 'node:fs/promises';
-import {join} from 'node:path';
+import {basename, join} from 'node:path';
 import {createFileError} from '../errors';
 import {insertRows} from '../importer/batches';
 import type {ImportContext} from '../importer/runImport';
@@ -7,6 +7,8 @@ import {SURVEY_TABLES} from './surveyTables';
 
 /** The key of each table can repeat; the ORDER BY clauses choose one row regardless of file order. */
 const JOIN_QUERY = `
+  ANALYZE towns, addresses (id), positions (id);
+
   CREATE TEMPORARY TABLE unique_towns AS
   SELECT DISTINCT ON (town_id) * FROM towns
   ORDER BY town_id, is_abolished, has_house_numbers DESC, names::text;
@@ -16,15 +18,17 @@ const JOIN_QUERY = `
   CREATE TEMPORARY TABLE survey_rows AS
   SELECT DISTINCT ON (id) id, town_id, block, number, lat, lng, x, y,
     CASE
+      WHEN number IS NULL THEN 'noAddress'
       WHEN addresses.is_abolished OR unique_towns.is_abolished THEN 'abolished'
-      WHEN names IS NULL THEN 'noTown'
+      WHEN town_id IS NULL THEN 'noTown'
       WHEN lat IS NULL THEN 'noPosition'
       ELSE 'served'
     END AS outcome
-  FROM addresses LEFT JOIN positions USING (id) LEFT JOIN unique_towns USING (town_id)
-  ORDER BY id, addresses.is_abolished, lat, lng;
+  FROM addresses FULL JOIN positions USING (id)
+  LEFT JOIN unique_towns ON town_id = split_part(id, '/', 2)
+  ORDER BY id, addresses.is_abolished, lat, lng, block, number;
 
-  ANALYZE unique_towns, survey_rows`;
+  ANALYZE unique_towns, survey_rows (town_id, x, y, outcome)`;
 
 /** Matches `mt_town.csv` and `mt_town_pref13.csv.zip`, but not the table `mt_town_pos`. */
 const findTableFiles = async (
@@ -35,9 +39,10 @@ const findTableFiles = async (
     `^${tableName}(_all|_pref\\d+|_city\\d+)?\\b.*\\.(csv|zip)$`,
     'i',
   );
-  const fileNames = (await readdir(directory)).filter(fileName =>
-    pattern.test(fileName),
-  );
+  const allFileNames = await readdir(directory).catch(error => {
+    throw createFileError(directory, error);
+  });
+  const fileNames = allFileNames.filter(fileName => pattern.test(fileName));
   if (fileNames.length === 0) {
     throw createFileError(
       directory,
@@ -55,6 +60,7 @@ export const stageSurvey = async (
   context: ImportContext,
   directory: string,
 ): Promise<Date> => {
+  const {client, progress} = context;
   const tables = [];
   for (const table of SURVEY_TABLES) {
     tables.push({...table, paths: await findTableFiles(directory, table.name)});
@@ -62,16 +68,18 @@ export const stageSurvey = async (
 
   let modifiedAtMs = 0;
   for (const {stagingTable, stagingColumns, readRows, paths} of tables) {
-    await context.client.query(
+    await client.query(
       `CREATE TEMPORARY TABLE ${stagingTable} (${stagingColumns})`,
     );
     for (const path of paths) {
+      progress.startStep(`Reading ${basename(path)}`);
       if ((await insertRows(context, stagingTable, readRows(path))) === 0) {
         throw createFileError(path, 'the file has no data rows');
       }
       modifiedAtMs = Math.max(modifiedAtMs, (await stat(path)).mtimeMs);
     }
   }
-  await context.client.query(JOIN_QUERY);
+  progress.startStep('Joining the tables');
+  await client.query(JOIN_QUERY);
   return new Date(modifiedAtMs);
 };

@@ -18,6 +18,22 @@ export type SurveyAddress = [
 
 export const getTownId = ({id}: {id: string}): string => id.split('/')[1];
 
+// The fields are listed, because V8 is many times slower at extending a spread object.
+const formatTownAddress = (
+  {postcode, prefecture, city, town, chome}: JapaneseAddress,
+  block: string,
+  number: string,
+) =>
+  formatJapaneseAddress({
+    postcode,
+    prefecture,
+    city,
+    town,
+    chome,
+    block,
+    number,
+  });
+
 export const createSurveyPoint = (
   [id, block, number, lat, lng]: SurveyAddress,
   namesByTownId: Record<string, TownNames>,
@@ -25,11 +41,11 @@ export const createSurveyPoint = (
   fetchedAt: string,
 ): AddressPoint => {
   const {japanese, romanized} = namesByTownId[getTownId({id})];
-  const {houseNumber, shortAddress, fullAddress} = formatJapaneseAddress({
-    ...japanese,
+  const {houseNumber, shortAddress, fullAddress} = formatTownAddress(
+    japanese,
     block,
     number,
-  });
+  );
   return {
     id,
     lat,
@@ -38,7 +54,7 @@ export const createSurveyPoint = (
     shortAddress,
     fullAddress,
     romanizedAddress: isRomanized(romanized.town)
-      ? formatJapaneseAddress({...romanized, block, number}).fullAddress
+      ? formatTownAddress(romanized, block, number).fullAddress
       : undefined,
     blockId: id.slice(0, id.lastIndexOf('/')),
     source: 'survey',

@@ -25,12 +25,10 @@ const parseTownId = (row: Record<(typeof TOWN_KEY)[number], string>): string =>
 const parseAddressId = (
   row: Record<(typeof ADDRESS_KEY)[number], string>,
 ): string => {
+  const blockId = parseDigits(row, 'blk_id', 3);
+  const numberId = parseDigits(row, 'rsdt_id', 3);
   const branchId = row.rsdt2_id && `-${parseDigits(row, 'rsdt2_id', 5)}`;
-  return `survey/${parseTownId(row)}/${parseDigits(
-    row,
-    'blk_id',
-    3,
-  )}/${parseDigits(row, 'rsdt_id', 3)}${branchId}`;
+  return `survey/${parseTownId(row)}/${blockId}/${numberId}${branchId}`;
 };
 
 const readTowns = (path: string) =>
@@ -85,7 +83,6 @@ const readAddresses = (path: string) =>
       }
       return {
         id: parseAddressId(row),
-        town_id: parseTownId(row),
         block: row.blk_num,
         number: joinText([row.rsdt_num, row.rsdt_num2], '-'),
         is_abolished: parseIsAbolished(row),
@@ -95,12 +92,13 @@ const readAddresses = (path: string) =>
 
 const readPositions = (path: string) =>
   readCsv(path, [...ADDRESS_KEY, 'rep_lon', 'rep_lat'], row => {
+    const id = parseAddressId(row);
     const position = parsePosition(row);
-    return {
-      id: parseAddressId(row),
-      ...position,
-      ...(position && getTileIndex(position)),
-    };
+    if (!position) {
+      return {id};
+    }
+    const {x, y} = getTileIndex(position);
+    return {id, lat: position.lat, lng: position.lng, x, y};
   });
 
 /** The registry's three tables, and the temporary table that each is read into. */
@@ -110,14 +108,14 @@ export const SURVEY_TABLES = [
     readRows: readTowns,
     stagingTable: 'towns',
     stagingColumns:
-      'town_id text, names json, has_house_numbers boolean, is_abolished boolean',
+      'town_id text COLLATE "C", names json, has_house_numbers boolean, is_abolished boolean',
   },
   {
     name: 'mt_rsdtdsp_rsdt',
     readRows: readAddresses,
     stagingTable: 'addresses',
     stagingColumns:
-      'id text COLLATE "C", town_id text, block text, number text, is_abolished boolean',
+      'id text COLLATE "C", block text, number text, is_abolished boolean',
   },
   {
     name: 'mt_rsdtdsp_rsdt_pos',

@@ -2,6 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {TextReader, Uint8ArrayWriter, ZipWriter} from '@zip.js/zip.js';
 
 const directories = [];
 
@@ -21,13 +22,29 @@ export const writeDirectory = (contentsByFileName = {}) => {
   return directory;
 };
 
-/** `oplLines` are elements in osmium's text format, nodes first. */
-export const writePbf = oplLines => {
+/** `oplLines` are elements in osmium's text format, nodes first. `headerBox` is `WEST,SOUTH,EAST,NORTH`. */
+export const writePbf = (oplLines, headerBox) => {
   const path = join(writeDirectory(), 'extract.osm.pbf');
-  execFileSync('osmium', ['cat', '--input-format=opl', `--output=${path}`], {
-    input: `${oplLines.join('\n')}\n`,
-  });
+  const command = headerBox
+    ? ['extract', `--bbox=${headerBox}`, '--set-bounds', '--strategy=simple']
+    : ['cat'];
+  execFileSync(
+    'osmium',
+    [...command, '-', '--input-format=opl', `--output=${path}`],
+    {
+      input: `${oplLines.join('\n')}\n`,
+    },
+  );
   return path;
+};
+
+/** Compression `level` 0 stores the text as it is. */
+export const buildZip = async (textsByFileName, level = 6) => {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), {level});
+  for (const [fileName, text] of Object.entries(textsByFileName)) {
+    await writer.add(fileName, new TextReader(text));
+  }
+  return Buffer.from(await writer.close());
 };
 
 export const YAESU = {lat: 35.6818, lng: 139.7708};

@@ -2,6 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {Client} from 'pg';
 import {createServer} from '../../server/http/createServer';
+import {createProgress} from '../../server/importer/progress';
 import {runImport} from '../../server/importer/runImport';
 import {updateTiles} from '../../server/importer/updateTiles';
 import {parseTileKey} from '../../domain/geo/tiles';
@@ -28,7 +29,12 @@ const createTestDatabase = () => {
     name,
     url,
     query: text => runQuery(url, text),
-    runImporter: importer => runImport(url, importer, () => {}),
+    runImporter: importer =>
+      runImport(
+        url,
+        importer,
+        createProgress(() => {}),
+      ),
     /** Stores each tile as completely covered by OpenStreetMap data. */
     storeTiles: tiles =>
       database.runImporter(async ({client}) => {
