@@ -22,7 +22,12 @@ type MemoView = {
   priorityId: string | null;
 };
 
-type MemoPlacement = {id: string; text: string; anchor: MarkerAnchor};
+type MemoPlacement = {
+  id: string;
+  text: string;
+  anchor: MarkerAnchor;
+  distanceM: number;
+};
 
 /**
  * Places the memos in the radius, nearest first, in rows that do not overlap.
@@ -71,6 +76,7 @@ export const layoutMemos = (
       return {
         id,
         text,
+        distanceM,
         anchor: {
           lat,
           lng,

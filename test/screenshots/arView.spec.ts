@@ -152,9 +152,10 @@ for (const [name, settings] of MINI_MAP_STATES) {
 }
 
 captureState('guidance-countdown', async ({app, page}) => {
-  await page.clock.setFixedTime(Date.now());
   await app.open({trialAgeDays: 31, settings: {miniMapSize: 'L'}});
   await startGuidance(page);
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await page.clock.setFixedTime(Date.now());
 });
 
 captureState('ar-memo-preview', async ({app, page}) => {

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {Fragment, memo} from 'react';
 import {layoutMemos} from '../../../domain/layoutMemos';
 import type {Coordinates} from '../../../models/coordinates';
 import {useStoreSelector} from '../../../redux/hooks/storeHooks';
 import {selectAllMemos} from '../../../redux/slices/memosSlice';
+import GroundMarker from './GroundMarker';
 import MemoMarker, {MEMO_MARKER_SIZE} from './MemoMarker';
 import {useProjection} from './ProjectionContext';
 
@@ -33,18 +34,22 @@ const MemoMarkers = ({position}: MemoMarkersProps) => {
     },
   );
 
-  return placements.map(({id, text, anchor}) => (
-    <MemoMarker
-      key={id}
-      anchor={anchor}
-      text={text}
-      onPress={
-        id === PREVIEW_ID
-          ? undefined
-          : () => navigation.navigate('MemoEditor', {memoId: id})
-      }
-    />
-  ));
+  return placements.map(({id, text, anchor, distanceM}) =>
+    id === PREVIEW_ID ? (
+      // A new key mounts the markers at each distance, so that the stem and the disc stay joined.
+      <Fragment key={`${anchor.lat},${anchor.lng}`}>
+        <GroundMarker anchor={anchor} distanceM={distanceM} />
+        <MemoMarker anchor={anchor} text={text} />
+      </Fragment>
+    ) : (
+      <MemoMarker
+        key={id}
+        anchor={anchor}
+        text={text}
+        onPress={() => navigation.navigate('MemoEditor', {memoId: id})}
+      />
+    ),
+  );
 };
 
 export default memo(MemoMarkers);

@@ -1,11 +1,10 @@
 import TorchIcon from 'lucide-static/icons/flashlight.svg';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 import {cameraColors} from '../../../assets/colors/colors';
 import {MIN_TOUCH_SIZE} from '../../../assets/tokens';
-import {useIsLargeText} from '../../../context/useFontScale';
 import {getCameraAxes, getFacingDeg} from '../../../domain/geo/orientation';
 import type {Stage} from '../../../domain/pipeline';
 import type {AddressPoint} from '../../../models/addressPoint';
@@ -30,12 +29,7 @@ import PanelLayout from './PanelLayout';
 import RangeControl from './RangeControl';
 import TargetCard from './TargetCard';
 import ToggleButton from './ToggleButton';
-
-/** In a shorter window an ambiguous target card does not fit above full-size controls. */
-const MIN_FULL_LAYOUT_HEIGHT = 740;
-
-/** In a narrower window a notice does not fit beside the mini-map. */
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
+import {usePanelSpace} from './usePanelSpace';
 
 export type Torch = {isOn: boolean; onToggle(): void};
 
@@ -67,9 +61,9 @@ const ArPanels = ({
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const bookmarkAddress = useBookmarkAction();
-  const isLargeText = useIsLargeText();
-  const {width, height} = useWindowDimensions();
-  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
+  const {isCompact, isLargeText, isShortWindow, isNarrowWindow} =
+    usePanelSpace();
+  const {miniMapPos, miniMapSize} = useStoreSelector(state => state.settings);
   const address = target?.address;
   const addressPointId = target?.point?.id;
   const bookmark = useStoreSelector(
@@ -77,13 +71,9 @@ const ArPanels = ({
       address && selectBookmarkForAddress(state, address, addressPointId),
   );
   const hasNotice = guidance !== null || remainingSeconds !== null;
-  const isMiniMapAtBottom = useStoreSelector(
-    state => state.settings.miniMapPos.y === 1,
-  );
-  const hasRoomForMiniMap =
-    !hasNotice || (width >= MIN_SIDE_BY_SIDE_WIDTH && !isLargeText);
+  const isMiniMapHidden = hasNotice && (isNarrowWindow || isLargeText);
   // Without a target the banner must stay, because it gives the cause.
-  const hasBanner = !target || !guidance || !isLargeText;
+  const isBannerHidden = target && guidance && (isShortWindow || isLargeText);
 
   const bookmarkTarget = useLatestCallback(
     () => address && bookmarkAddress(address, addressPointId),
@@ -102,7 +92,7 @@ const ArPanels = ({
     <PanelLayout
       isCompact={isCompact}
       banner={
-        hasBanner && (
+        !isBannerHidden && (
           <Banner
             trackingStage={trackingStage}
             isCompact={isCompact}
@@ -113,7 +103,10 @@ const ArPanels = ({
       notices={
         <>
           {guidance && (
-            <GuidanceCard guidance={guidance} isCompact={isCompact} />
+            <GuidanceCard
+              guidance={guidance}
+              isCompact={isCompact || miniMapSize === 'L'}
+            />
           )}
           {remainingSeconds !== null && (
             <CountdownPill remainingSeconds={remainingSeconds} />
@@ -125,7 +118,7 @@ const ArPanels = ({
           <TargetCard
             target={target}
             note={bookmark?.note}
-            isCompact={isCompact || isMiniMapAtBottom}
+            isCompact={isCompact || miniMapPos.y === 1}
             onAddressPress={onAddressPress}
           />
         )
@@ -159,7 +152,7 @@ const ArPanels = ({
       }
       miniMap={
         position &&
-        hasRoomForMiniMap && (
+        !isMiniMapHidden && (
           <MiniMap position={position} orientation={orientation} />
         )
       }

@@ -101,7 +101,11 @@ const GuidanceCard = ({
 };
 
 const styles = StyleSheet.create({
-  card: {alignSelf: 'stretch', backgroundColor: brandColors.highlight},
+  card: {
+    alignSelf: 'stretch',
+    borderWidth: 0,
+    backgroundColor: brandColors.highlight,
+  },
   arrived: {backgroundColor: brandColors.statusOk},
   content: {
     flexDirection: 'row',

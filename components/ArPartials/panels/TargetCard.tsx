@@ -1,8 +1,7 @@
 import BookmarkIcon from 'lucide-static/icons/bookmark.svg';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {cameraColors} from '../../../assets/colors/colors';
-import {useIsLargeText} from '../../../context/useFontScale';
 import type {AddressPoint} from '../../../models/addressPoint';
 import AppText from '../../Reusable/AppText';
 import Divider from '../../Reusable/Divider';
@@ -13,9 +12,7 @@ import AlternativePlates from './AlternativePlates';
 import LargeTargetSummary from './LargeTargetSummary';
 import Panel from './Panel';
 import TargetSummary from './TargetSummary';
-
-/** In a shorter window only one row fits below the summary. */
-const MIN_TWO_ROW_HEIGHT = 640;
+import {usePanelSpace} from './usePanelSpace';
 
 type TargetCardProps = {
   target: ResolvedTarget;
@@ -33,11 +30,10 @@ const TargetCard = ({
 }: TargetCardProps) => {
   const {t} = useTranslation();
   const {address, alternatives} = target;
-  const isLargeText = useIsLargeText();
-  const isShortWindow = useWindowDimensions().height < MIN_TWO_ROW_HEIGHT;
+  const {isLargeText, isShortWindow} = usePanelSpace();
   const isSharedRow = Boolean(note) && isShortWindow && !isLargeText;
   const summary = isLargeText ? (
-    <LargeTargetSummary target={target} hasTitle={!isShortWindow} />
+    <LargeTargetSummary target={target} hasTitle={!isShortWindow && !note} />
   ) : (
     <TargetSummary target={target} isCompact={isCompact} />
   );
