@@ -12,13 +12,6 @@ import {permissions} from './permissions';
 import {photoLibrary, sharing} from './sharing';
 import {database, storage} from './storage';
 
-const systemSettings = {
-  getLanguageTags: () => [simulator.getValue().languageTag],
-  fontScale: observeSimulator(state => state.fontScale),
-  // The preview has no system keyboard or dialog to theme.
-  setAppearance: () => {},
-};
-
 /** Has no MapSurface, so the app draws its own outline map. */
 export const createStandInServices = (): Services => ({
   billing: createFakeBilling(
@@ -42,18 +35,16 @@ export const createStandInServices = (): Services => ({
   },
   httpClient,
   isOnline,
-  keepAwake: {
-    activate: () => {
-      deviceOutput.isKeptAwake = true;
-    },
-    deactivate: () => {
-      deviceOutput.isKeptAwake = false;
-    },
-  },
+  keepAwake: {activate: () => {}, deactivate: () => {}},
   location,
   permissions,
   photoLibrary,
   sharing,
   storage,
-  systemSettings,
+  systemSettings: {
+    getLanguageTags: () => [simulator.getValue().languageTag],
+    fontScale: observeSimulator(state => state.fontScale),
+    // The preview has no system keyboard or dialog to theme.
+    setAppearance: () => {},
+  },
 });

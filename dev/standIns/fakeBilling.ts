@@ -22,7 +22,7 @@ export const BILLING_SCENARIOS = [
   'error',
 ] as const;
 
-export type BillingScenario = (typeof BILLING_SCENARIOS)[number];
+type BillingScenario = (typeof BILLING_SCENARIOS)[number];
 
 export const PENDING_APPROVAL_DELAY_MS = 15_000;
 

@@ -25,16 +25,12 @@ export const photoLibrary: PhotoLibrary = {
 };
 
 export const sharing: Sharing = {
-  shareText: async text => {
-    deviceOutput.sharedTexts.push(text);
-    showSystemNotice(`Shared: ${text}`);
-  },
+  shareText: async text => showSystemNotice(`Shared: ${text}`),
   sharePhoto: async dataUri => {
     deviceOutput.sharedPhotos.push(dataUri);
     downloadFile(PHOTO_FILE_NAME, dataUri);
   },
   shareFile: async file => {
-    deviceOutput.sharedFiles.push(file);
     const blob = new Blob([file.content], {type: file.mimeType});
     downloadFile(file.fileName, URL.createObjectURL(blob));
   },

@@ -12,8 +12,6 @@ const BROWSER_ONLY_ERRORS = [
 
 type Fixtures = {
   app: AppDriver;
-  /** Each URL passed to `Linking.openURL`. None is followed. */
-  openedUrls: string[];
   /** A page error, or a console error that matches none of these, fails the test. */
   allowedErrors: RegExp[];
 };
@@ -21,6 +19,10 @@ type Fixtures = {
 export const test = baseTest.extend<Fixtures>({
   context: async ({context}, provide) => {
     await context.route(NON_LOOPBACK_URL, route => route.abort());
+    // Without these two, React skips its DevTools tracing of each render. Its warnings remain.
+    await context.addInitScript(
+      'console.timeStamp = console.createTask = undefined',
+    );
     await provide(context);
   },
 
@@ -29,18 +31,6 @@ export const test = baseTest.extend<Fixtures>({
     await app.setPhoneSize('medium');
     await provide(app);
   },
-
-  openedUrls: [
-    async ({context}, provide) => {
-      const urls: string[] = [];
-      await context.exposeFunction('recordOpenedUrl', (url: string) =>
-        urls.push(url),
-      );
-      await context.addInitScript('window.open = url => recordOpenedUrl(url)');
-      await provide(urls);
-    },
-    {auto: true},
-  ],
 
   allowedErrors: [
     async ({page}, provide) => {
