@@ -6,6 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {Profiler} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import App from '../App';
 import {projectAlongHeading} from '../domain/geo/geodesy';
@@ -23,6 +24,11 @@ import {createFakeTileSources} from '../test/fakes/fakeTileSources';
 import {createMemoryStorage} from '../test/fakes/memoryStorage';
 import {buildBookmark, buildRecordRows} from '../test/recordBuilders';
 import {buildReturningUserRows} from '../test/returningUser';
+import {
+  buildHouse,
+  buildTileFrom,
+  buildUnnumberedBuilding,
+} from '../test/sceneBuilders';
 
 const HOUSE = buildAddressPoint({
   houseNumber: '17',
@@ -40,6 +46,7 @@ const advanceTime = durationMs =>
 /** Renders the app facing HOUSE, with one fix and no further ones. */
 const renderArView = async ({
   points = [HOUSE],
+  outlines = [],
   records = [],
   ...overrides
 } = {}) => {
@@ -47,7 +54,7 @@ const renderArView = async ({
   camera.orientationSample.setValue(createOrientation(0, HOUSE_PITCH_DEG));
   const sources = createFakeTileSources();
   sources.sharedCache.mockImplementation(tileKey =>
-    buildTile({tileKey, points: tileKey === HOUSE.tileKey ? points : []}),
+    buildTile(tileKey === HOUSE.tileKey ? {points, outlines} : {tileKey}),
   );
   const services = createFakeServices({
     ...sources.services,
@@ -134,6 +141,31 @@ test('the geocoder supplies the target where no address is mapped', async () => 
       '6 Orchard Lane',
     ),
   ).toBeOnTheScreen();
+});
+
+test("the geocoder's number is not repeated as an alternative", async () => {
+  const depth = {south: 12, north: 20};
+  const {points, outlines} = buildTileFrom(
+    buildHouse('6', {west: -9, east: -3, ...depth}),
+    buildUnnumberedBuilding({west: -3, east: 3, ...depth}),
+    buildHouse('10', {west: 3, east: 9, ...depth}),
+  );
+  await renderArView({points, outlines});
+  const card = within(screen.getByTestId('target-card'));
+
+  await card.findByText('6 Orchard Lane');
+
+  expect(card.getByLabelText(/Linden Street/)).toHaveTextContent('10');
+});
+
+test('a screen reader hears why the pipeline stopped', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await renderArView({points: []});
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'No house numbers mapped within 100 m',
+  );
 });
 
 test('the banner keeps loading while the tile is pending and the geocoder has failed', async () => {

@@ -28,6 +28,8 @@ const openMap = async (items, services = {}) => {
   );
 };
 
+beforeAll(() => jest.useFakeTimers());
+
 describe('markers', () => {
   test('a pin opens Address Detail', async () => {
     await openMap([BOOKMARK]);

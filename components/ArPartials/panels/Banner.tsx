@@ -14,11 +14,10 @@ import {useStoreSelector} from '../../../redux/hooks/storeHooks';
 import {useDistanceFormatter} from '../../../utils/useDistanceFormatter';
 import {useLocationProblem} from '../../PermissionPartials/useLocationProblem';
 import AppText from '../../Reusable/AppText';
-import Button from '../../Reusable/Button';
-import Divider from '../../Reusable/Divider';
 import Icon from '../../Reusable/Icon';
 import IconButton from '../../Reusable/IconButton';
 import {useLocationSummary} from '../hooks/useLocationSummary';
+import FailureMessage from './FailureMessage';
 import Panel from './Panel';
 import StatusStrip from './StatusStrip';
 
@@ -99,24 +98,15 @@ const Banner = ({trackingStage, isCompact, onFind}: BannerProps) => {
       </View>
       <StatusStrip pipeline={pipeline} accuracyM={fix?.accuracyM} />
       {pipeline.failure && (
-        <View style={styles.failure}>
-          <Divider />
-          <AppText
-            variant={isLargeText ? 'caption' : 'small'}
-            aria-live="polite">
-            {locationProblem?.message ??
-              t(`camera.failure.${pipeline.failure}`, {
-                distance: formatDistance(radiusM),
-              })}
-          </AppText>
-          {locationProblem && (
-            <Button
-              label={locationProblem.actionLabel}
-              isCompact
-              onPress={locationProblem.resolve}
-            />
-          )}
-        </View>
+        <FailureMessage
+          message={
+            locationProblem?.message ??
+            t(`camera.failure.${pipeline.failure}`, {
+              distance: formatDistance(radiusM),
+            })
+          }
+          action={locationProblem}
+        />
       )}
     </Panel>
   );
@@ -127,7 +117,6 @@ const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 10},
   title: {flex: 1},
   findButton: {borderRadius: radii.button, marginRight: -6},
-  failure: {gap: 8, marginTop: 6},
 });
 
 export default memo(Banner);
