@@ -1,10 +1,9 @@
 import {isBookmark, type SavedItem} from '../../models/savedItem';
-import {setDestination} from '../slices/arSlice';
 import {bookmarksSlice} from '../slices/bookmarksSlice';
 import {setDeletions} from '../slices/deletionsSlice';
 import {memosSlice} from '../slices/memosSlice';
 import type {AppThunk} from '../store/createStore';
-import {writeItem} from './recordActions';
+import {refreshMemoDestination, writeItem} from './recordActions';
 
 /**
  * Resolves to the items that `undoDeletions` would restore: `item`, and the
@@ -20,14 +19,9 @@ export const deleteItem =
       } else {
         await services.memoStore.removeRecord(item.id);
         dispatch(memosSlice.actions.removeRecord(item.id));
+        dispatch(refreshMemoDestination());
       }
-      const {ar, deletions} = getState();
-      if (
-        ar.destination?.kind === 'memo' &&
-        ar.destination.memoId === item.id
-      ) {
-        dispatch(setDestination(null));
-      }
+      const {deletions} = getState();
       const nowMs = services.clock.getTimeMs();
       const earlierItems =
         nowMs - deletions.lastDeletedAtMs <= undoWindowMs

@@ -6,11 +6,12 @@ import type {Memo} from '../../models/memo';
 import {isBookmark, type SavedItem} from '../../models/savedItem';
 import type {SavedRecord} from '../../models/savedRecord';
 import type {Clock} from '../../services/interfaces/services';
+import {setDestination} from '../slices/arSlice';
 import {
   bookmarksSlice,
   selectBookmarkForAddress,
 } from '../slices/bookmarksSlice';
-import {memosSlice} from '../slices/memosSlice';
+import {memosSlice, selectAllMemos} from '../slices/memosSlice';
 import type {AppThunk} from '../store/createStore';
 
 // Each thunk writes to storage before it changes the state, and rejects when the
@@ -24,6 +25,20 @@ const createRecordFields = (clock: Clock): SavedRecord => {
   return {id: uuid.v4(), createdAt, updatedAt: createdAt};
 };
 
+/** The destination holds a copy of its memo, which must follow an edit or a deletion. */
+export const refreshMemoDestination = (): AppThunk => (dispatch, getState) => {
+  const {destination} = getState().ar;
+  if (destination?.kind !== 'memo') {
+    return;
+  }
+  const memo = selectAllMemos(getState()).find(
+    ({id}) => id === destination.memoId,
+  );
+  if (memo?.text !== destination.text) {
+    dispatch(setDestination(memo ? {...destination, text: memo.text} : null));
+  }
+};
+
 /** Must run inside `enqueueRecordChange`. */
 export const writeItem =
   (item: SavedItem): AppThunk<Promise<void>> =>
@@ -34,6 +49,7 @@ export const writeItem =
     } else {
       await memoStore.saveRecord(item);
       dispatch(memosSlice.actions.upsertRecord({record: item}));
+      dispatch(refreshMemoDestination());
     }
   };
 
