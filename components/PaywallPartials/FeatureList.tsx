@@ -5,7 +5,6 @@ import MemoIcon from 'lucide-static/icons/message-square-text.svg';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
-import {useIsLargeText} from '../../context/useFontScale';
 import AppText from '../Reusable/AppText';
 import Icon from '../Reusable/Icon';
 import IconBadge from '../Reusable/IconBadge';
@@ -22,12 +21,11 @@ type FeatureListProps = {isCompact: boolean};
 const FeatureList = ({isCompact}: FeatureListProps) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.list}>
       {FEATURES.map(({name, icon}) => (
-        <View key={name} style={!isLargeText && styles.inLine}>
+        <View key={name} style={styles.row}>
           {isCompact ? (
             <Icon source={icon} size={20} color={colors.accent} />
           ) : (
@@ -44,7 +42,7 @@ const FeatureList = ({isCompact}: FeatureListProps) => {
 
 const styles = StyleSheet.create({
   list: {gap: 10, marginVertical: 6, paddingHorizontal: 6},
-  inLine: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });
 
 export default FeatureList;

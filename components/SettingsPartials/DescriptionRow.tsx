@@ -26,7 +26,7 @@ const DescriptionRow = ({
   const isLargeText = useIsLargeText();
 
   const content = (
-    <View style={styles.row}>
+    <View style={[styles.row, !isLargeText && styles.inLine]}>
       {!isLargeText && <IconBadge icon={icon} size={36} borderRadius={10} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -50,8 +50,9 @@ const DescriptionRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 12, padding: 16},
-  texts: {flex: 1, gap: 2},
+  row: {gap: 12, padding: 16},
+  inLine: {flexDirection: 'row'},
+  texts: {flexGrow: 1, flexShrink: 1, gap: 2},
 });
 
 export default DescriptionRow;
