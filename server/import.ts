@@ -39,9 +39,13 @@ const readBoundary = async (options: {
 const selectImporter = async (): Promise<Importer> => {
   const {positionals, values} = parseArgs({
     allowPositionals: true,
-    options: {boundary: {type: 'string'}, bbox: {type: 'string'}},
+    options: {
+      boundary: {type: 'string'},
+      bbox: {type: 'string'},
+      help: {type: 'boolean'},
+    },
   });
-  if (positionals.length !== 2) {
+  if (values.help || positionals.length !== 2) {
     throw new Error(USAGE);
   }
   const source = positionals[0];

@@ -9,8 +9,8 @@ import {getPathBounds} from '../../domain/osm/rings';
 /** An extract is converted in squares of this many tiles a side, which bounds the memory. */
 export const CHUNK_SIZE = 4;
 
-/** At least the margin of the app's Overpass query, so that duplicates merge alike. */
-const MARGIN_DEG = 0.0003;
+/** About 200 m, so that a large building on a chunk's edge has all of its addresses and entrances. */
+const MARGIN_DEG = 0.002;
 
 /** In units of CHUNK_SIZE tiles. */
 export type ChunkIndex = {x: number; y: number};

@@ -78,6 +78,21 @@ describeWithDatabase('importOsm', database => {
     expect(await listHouseNumbers()).toEqual(['102']);
   });
 
+  test('merges an address that is repeated 100 m apart in a building on the edge of a chunk', async () => {
+    const summary = await importFile(
+      writePbf([
+        'n1 x-0.001 y51.48',
+        'n2 x0.001 y51.48',
+        'n3 x0 y51.481',
+        'n4 Taddr:housenumber=7 x-0.0007 y51.4801',
+        'n5 Taddr:housenumber=7 x0.0007 y51.4801',
+        'w10 Tbuilding=yes Nn1,n2,n3,n1',
+      ]),
+    );
+
+    expect(summary.Addresses).toBe(1);
+  });
+
   test('serves an empty tile inside the boundary as covered', async () => {
     await importElements([WEST_HOUSE], WHOLE_AREA);
 

@@ -18,14 +18,12 @@ export async function* readPbf(path: string): AsyncGenerator<OsmElement> {
       'tags-filter',
       path,
       ...TAG_FILTERS,
-      '--input-format=pbf',
       '--output-format=pbf,pbf_compression=none,add_metadata=false',
     ],
     [
       'add-locations-to-ways',
       '-',
       '--ignore-missing-nodes',
-      '--input-format=pbf',
       '--output-format=opl,add_metadata=false',
     ],
   );

@@ -27,7 +27,6 @@ const readFileInfo = async (path: string) => {
     const lines = runOsmium([
       'fileinfo',
       path,
-      '--input-format=pbf',
       '--extended',
       '--json',
       '--no-crc',

@@ -121,12 +121,33 @@ describeWithDatabase('importSurvey', database => {
     expect(await database.requestTile(TILE_KEY)).toBeNull();
   });
 
-  test('a newer edition removes a point that both tables lack', async () => {
+  test('a newer edition removes an abolished point', async () => {
+    await importFiles(FILES);
+
+    await importFiles(
+      buildSurveyFiles([{number: 3, abolishedOn: '2020-04-01'}]),
+    );
+
+    expect(await database.requestTile(TILE_KEY)).toBeNull();
+  });
+
+  test("a prefecture's files remove a point that they no longer list", async () => {
+    await importFiles(buildSurveyFiles([{number: 3}, {number: 4}]));
+
+    await importFiles(await zipFiles(FILES));
+
+    expect(await listShortAddresses()).toEqual(['八重洲一丁目5-3']);
+  });
+
+  test('an excerpt keeps the points of its town that it does not list', async () => {
     await importFiles(buildSurveyFiles([{number: 3}, {number: 4}]));
 
     await importFiles(FILES);
 
-    expect(await listShortAddresses()).toEqual(['八重洲一丁目5-3']);
+    expect(await listShortAddresses()).toEqual([
+      '八重洲一丁目5-3',
+      '八重洲一丁目5-4',
+    ]);
   });
 
   test.each([ADDRESSES, POSITIONS])(

@@ -6,7 +6,7 @@ import {readBatches} from '../importer/batches';
 import type {ImportSummary} from '../importer/progress';
 import type {ImportContext} from '../importer/runImport';
 import {updateTiles, type TileUpdate} from '../importer/updateTiles';
-import {stageSurvey} from './stageSurvey';
+import {stageSurvey, type Outcome, type SurveyEdition} from './stageSurvey';
 import {
   createSurveyPoint,
   getTownId,
@@ -16,33 +16,30 @@ import {
 
 const TILE_BATCH_SIZE = 16;
 
-type OutcomeCounts = Record<
-  'total' | 'served' | 'abolished' | 'noTown' | 'noPosition' | 'noAddress',
-  number
->;
+type OutcomeCounts = Record<Outcome | 'total', number>;
 
 type TileRow = TileIndex & {
   addresses: SurveyAddress[];
   namesByTownId: Record<string, TownNames>;
-  /** For each stored town that is replaced, the ids that lack an address row or a position. */
-  unmatchedIdsByTownId: Partial<Record<string, string[]>> | null;
+  /** By address id, for each imported town that the tile has stored points of. */
+  outcomesByTownId: Record<string, Record<string, Outcome>> | null;
 };
 
-/** Includes the stored tiles of the replaced towns, whose points may be gone. */
+/** Includes the stored tiles of the imported towns, whose points may be gone. */
 const TILES_QUERY = `
   WITH imported AS (
     SELECT x, y, array_agg(DISTINCT town_id) AS town_ids,
       json_agg(json_build_array(id, block, number, lat, lng)) AS addresses
     FROM survey_rows WHERE outcome = 'served' GROUP BY x, y
-  ), replaced_towns AS (
-    SELECT town_id,
-      array_agg(id) FILTER (WHERE outcome IN ('noAddress', 'noPosition')) AS unmatched_ids
-    FROM survey_rows GROUP BY town_id HAVING bool_or(outcome IN ('served', 'abolished'))
+  ), imported_towns AS (
+    SELECT town_id, json_object_agg(id, outcome) AS outcomes
+    FROM survey_rows WHERE town_id IS NOT NULL
+    GROUP BY town_id HAVING bool_or(outcome IN ('served', 'abolished'))
   ), stored AS (
-    SELECT x, y, json_object_agg(town_id, coalesce(unmatched_ids, '{}')) AS "unmatchedIdsByTownId"
-    FROM replaced_towns JOIN tiles ON town_ids @> ARRAY[town_id] GROUP BY x, y
+    SELECT x, y, json_object_agg(town_id, outcomes) AS "outcomesByTownId"
+    FROM imported_towns JOIN tiles ON town_ids @> ARRAY[town_id] GROUP BY x, y
   )
-  SELECT x, y, coalesce(addresses, '[]') AS addresses, "unmatchedIdsByTownId",
+  SELECT x, y, coalesce(addresses, '[]') AS addresses, "outcomesByTownId",
     (SELECT json_object_agg(town_id, names) FROM unique_towns WHERE town_id = ANY (town_ids)) AS "namesByTownId"
   FROM imported FULL JOIN stored USING (x, y)`;
 
@@ -64,18 +61,24 @@ const countOutcomes = async (client: Client): Promise<OutcomeCounts> => {
 };
 
 const createSurveyUpdate = (
-  {x, y, addresses, namesByTownId, unmatchedIdsByTownId}: TileRow,
-  fetchedAt: string,
+  {x, y, addresses, namesByTownId, outcomesByTownId}: TileRow,
+  {fetchedAt, isExcerpt}: SurveyEdition,
 ): TileUpdate => {
   const tileKey = formatTileKey({x, y});
   const importedPoints = addresses.map(address =>
     createSurveyPoint(address, namesByTownId, tileKey, fetchedAt),
   );
-  // A file that is truncated at the end of a row is valid CSV, so a point is
-  // removed only when it is abolished or both tables lack it.
   const isRetained = (point: AddressPoint) => {
-    const unmatchedIds = unmatchedIdsByTownId?.[getTownId(point)];
-    return unmatchedIds === undefined || unmatchedIds.includes(point.id);
+    const outcomes = outcomesByTownId?.[getTownId(point)];
+    if (!outcomes) {
+      return true;
+    }
+    const outcome = outcomes[point.id];
+    // A file that is truncated at the end of a row is valid CSV, so a row that
+    // is missing from only one table removes nothing.
+    return outcome
+      ? outcome === 'noAddress' || outcome === 'noPosition'
+      : isExcerpt;
   };
   return {
     x,
@@ -87,13 +90,13 @@ const createSurveyUpdate = (
   };
 };
 
-/** Replaces the points of each town that the files have addresses for. */
+/** Updates the points of each town that the files have addresses for. */
 export const importSurvey = async (
   context: ImportContext,
   directory: string,
 ): Promise<ImportSummary> => {
   const {client, progress} = context;
-  const fetchedAt = (await stageSurvey(context, directory)).toISOString();
+  const edition = await stageSurvey(context, directory);
   const {total, served, abolished, noTown, noPosition, noAddress} =
     await countOutcomes(client);
   if (served === 0 && noTown + noPosition > 0) {
@@ -109,7 +112,7 @@ export const importSurvey = async (
   for await (const rows of batches) {
     await updateTiles(
       client,
-      rows.map(row => createSurveyUpdate(row, fetchedAt)),
+      rows.map(row => createSurveyUpdate(row, edition)),
     );
     tileCount += rows.length;
     rows.forEach(row => progress.addCount(row.addresses.length));

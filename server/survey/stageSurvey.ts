@@ -5,6 +5,24 @@ import {insertRows} from '../importer/batches';
 import type {ImportContext} from '../importer/runImport';
 import {SURVEY_TABLES} from './surveyTables';
 
+/** What becomes of an address id. */
+export type Outcome =
+  | 'served'
+  | 'abolished'
+  | 'noTown'
+  | 'noPosition'
+  | 'noAddress';
+
+export type SurveyEdition = {
+  /** The newest file's modification time, in ISO 8601. */
+  fetchedAt: string;
+  /** True when a file is not named as distributed, and so may hold only part of a town. */
+  isExcerpt: boolean;
+};
+
+/** The registry distributes each table for the country, a prefecture or a municipality. */
+const REGION_SUFFIX = /_(all|pref\d+|city\d+)\b/i;
+
 /** The key of each table can repeat; the ORDER BY clauses choose one row regardless of file order. */
 const JOIN_QUERY = `
   ANALYZE towns, addresses (id), positions (id);
@@ -36,7 +54,7 @@ const findTableFiles = async (
   tableName: string,
 ): Promise<string[]> => {
   const pattern = new RegExp(
-    `^${tableName}(_all|_pref\\d+|_city\\d+)?\\b.*\\.(csv|zip)$`,
+    `^${tableName}(${REGION_SUFFIX.source})?\\b.*\\.(csv|zip)$`,
     'i',
   );
   const allFileNames = await readdir(directory).catch(error => {
@@ -54,12 +72,12 @@ const findTableFiles = async (
 
 /**
  * Fills the temporary tables unique_towns and survey_rows, which has each
- * address once, with its outcome. Returns the newest file's modification time.
+ * address once, with its outcome.
  */
 export const stageSurvey = async (
   context: ImportContext,
   directory: string,
-): Promise<Date> => {
+): Promise<SurveyEdition> => {
   const {client, progress} = context;
   const tables = [];
   for (const table of SURVEY_TABLES) {
@@ -81,5 +99,10 @@ export const stageSurvey = async (
   }
   progress.startStep('Joining the tables');
   await client.query(JOIN_QUERY);
-  return new Date(modifiedAtMs);
+  return {
+    fetchedAt: new Date(modifiedAtMs).toISOString(),
+    isExcerpt: tables
+      .flatMap(({paths}) => paths)
+      .some(path => !REGION_SUFFIX.test(basename(path))),
+  };
 };
