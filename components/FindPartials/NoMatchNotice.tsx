@@ -20,17 +20,19 @@ const NoMatchNotice = ({query, hasClosestNumbers}: NoMatchNoticeProps) => {
       {!isLargeText && <Icon source={NoMatchIcon} color={colors.warning} />}
       <View style={styles.text}>
         <AppText
-          variant="bodyStrong"
+          variant={isLargeText ? 'captionStrong' : 'bodyStrong'}
           numberOfLines={isLargeText ? undefined : 2}>
           {t('find.noMatch.title', {query})}
         </AppText>
-        <AppText variant="small">
-          {t(
-            hasClosestNumbers
-              ? 'find.noMatch.withClosest'
-              : 'find.noMatch.withoutClosest',
-          )}
-        </AppText>
+        {!(isLargeText && hasClosestNumbers) && (
+          <AppText variant="small">
+            {t(
+              hasClosestNumbers
+                ? 'find.noMatch.withClosest'
+                : 'find.noMatch.withoutClosest',
+            )}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -30,7 +30,7 @@ const NumberSearchField = ({query, onChangeQuery}: NumberSearchFieldProps) => {
       key={inputMode}
       autoFocus
       inputMode={inputMode}
-      label={t('find.searchLabel')}
+      label={t(isLargeText ? 'find.shortSearchLabel' : 'find.searchLabel')}
       value={query}
       onChangeText={onChangeQuery}
       accessory={

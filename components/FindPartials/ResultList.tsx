@@ -1,6 +1,7 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsLargeText} from '../../context/useFontScale';
 import {getAddressTitle} from '../../domain/address/addressText';
 import {getVectorBearingDeg} from '../../domain/geo/angles';
 import type {LocalPoint} from '../../domain/geo/localFrame';
@@ -27,8 +28,11 @@ const ResultList = ({
   facingDeg,
 }: ResultListProps) => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const startGuidance = useStartGuidance();
   const hasMatch = kind !== 'closest' && results.length > 0;
+  // In large text the heading would push the first match behind the keyboard.
+  const hasHeading = results.length > 0 && !(isLargeText && hasMatch);
   const plateColumnWidth = getPlateColumnWidth(
     results.map(({address}) => address),
   );
@@ -43,7 +47,7 @@ const ResultList = ({
       {!hasMatch && (
         <NoMatchNotice query={query} hasClosestNumbers={results.length > 0} />
       )}
-      {results.length > 0 && (
+      {hasHeading && (
         <AppText
           role="heading"
           variant="smallStrong"

@@ -51,3 +51,13 @@ captureState('find-no-match', async ({app, page}) => {
   await searchFor(page, '31 Elm Street');
   await page.getByText('No match for “31 Elm Street”').waitFor();
 });
+
+captureState(
+  'find-keyboard-open',
+  async ({app, page}) => {
+    await app.open();
+    await searchFor(page, '31');
+    await page.getByRole('heading', {name: 'Best matches'}).waitFor();
+  },
+  {isKeyboardOpen: true},
+);
