@@ -1,7 +1,12 @@
 import {getVectorBearingDeg} from '../../domain/geo/angles';
 import {toCoordinates, type LocalPoint} from '../../domain/geo/localFrame';
+import {findContainingBuilding} from '../../domain/scene/buildings';
 import {buildScene, type Scene} from '../../domain/scene/buildScene';
-import {getDirectionBetween, translatePoint} from '../../domain/scene/planar';
+import {
+  getDirectionBetween,
+  getPlanarDistanceM,
+  translatePoint,
+} from '../../domain/scene/planar';
 import {findNearestAddresses} from '../../domain/scene/sceneQueries';
 import {findNearbyStreets} from '../../domain/scene/streets';
 import type {Tile} from '../../models/tile';
@@ -25,7 +30,12 @@ const createObliquePose = (scene: Scene, door: LocalPoint): Pose | null => {
   const across = getDirectionBetween(door, road.nearestPoint);
   const along = {east: across.north, north: -across.east};
   const eye = translatePoint(road.nearestPoint, along, road.distanceM + 3);
-  if (!findRoad(scene, eye, 1)) {
+  const direction = getDirectionBetween(eye, door);
+  const isDoorHidden = Array.from({length: getPlanarDistanceM(eye, door)}).some(
+    (_, distanceM) =>
+      findContainingBuilding(scene, translatePoint(eye, direction, distanceM)),
+  );
+  if (isDoorHidden || !findRoad(scene, eye, 1)) {
     return null;
   }
   return {

@@ -136,6 +136,12 @@ describe('typed and pasted queries', () => {
     });
   });
 
+  test('reads only the first 300 characters of a pasted text', () => {
+    const query = `${'31 Oak Avenue'.padEnd(300, '.')} 6 Linden Street`;
+
+    expect(runSearch(query, addresses)).toEqual({matches: ['31 Oak Avenue']});
+  });
+
   test('lists a group of units once', () => {
     expect(runSearch('20', addresses)).toEqual({matches: ['20 Linden Street']});
   });

@@ -77,9 +77,11 @@ const listImpliedNumbers = ({
 const removeNumber = (text: string, numberText: string): string =>
   splitAround(text, numberText)?.join(' ') ?? text;
 
+/** Has a postcode both with and without its space. */
 const createContextText = (text: string): string => {
-  const normalizedText = normalizeSearchText(text);
-  return ` ${normalizedText} \n ${joinAdjacentNumbers(normalizedText)} `;
+  const spacedText = ` ${normalizeSearchText(text)} `;
+  const joinedText = joinAdjacentNumbers(spacedText);
+  return joinedText === spacedText ? spacedText : spacedText + joinedText;
 };
 
 export const buildSearchIndex = ({points, frame}: Scene): SearchIndex => {
