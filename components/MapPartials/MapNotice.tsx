@@ -40,7 +40,9 @@ const MapNotice = ({notices}: MapNoticeProps) => {
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
-        <AppText variant="smallStrong" aria-live="polite">
+        <AppText
+          variant={isLargeText ? 'caption' : 'smallStrong'}
+          aria-live="polite">
           {notice.message}
         </AppText>
         {notice.action && (

@@ -144,6 +144,15 @@ describe('house numbers', () => {
     expect(drawLabels({points}).numberLabels).toMatchObject([{text: '17'}]);
   });
 
+  test('omits the number under a marker', () => {
+    const points = [buildPoint('17', 10, 0), buildPoint('19', 15, 0)];
+
+    expect(
+      drawMapLabels([buildTile({points})], CAMERA, SIZE, 11, [points[0]])
+        .numberLabels,
+    ).toMatchObject([{text: '19'}]);
+  });
+
   test('omits numbers at zoom 17', () => {
     const points = [buildPoint('17', 10, 0)];
 

@@ -61,7 +61,7 @@ const sortByCost = (labels: MapLabel[], getCost: (label: MapLabel) => number) =>
 
 /**
  * Chooses labels that do not overlap: each street name once and clear of the
- * markers, then house numbers from the centre outwards.
+ * markers, then house numbers from the centre outwards, except under a marker.
  */
 export const placeMapLabels = (
   streetCandidates: MapLabel[],
@@ -106,13 +106,18 @@ export const placeMapLabels = (
   }
 
   const numberLabels: MapLabel[] = [];
+  const markerAnchorBoxes = markerPoints.map(point => ({
+    ...point,
+    halfWidth: 0,
+    halfHeight: 0,
+  }));
   const sortedNumberCandidates = sortByCost(numberCandidates, ({x, y}) =>
     Math.max(Math.abs(x - center.x) / width, Math.abs(y - center.y) / height),
   );
   for (const label of sortedNumberCandidates) {
     if (
       numberLabels.length < MAX_NUMBER_LABEL_COUNT &&
-      reserveSpace(label, [])
+      reserveSpace(label, markerAnchorBoxes)
     ) {
       numberLabels.push(label);
     }
