@@ -54,6 +54,17 @@ describeWithDatabase('importSurvey', database => {
     });
   });
 
+  test('romanizes the reading of a town that has no romanized name', async () => {
+    await importFiles({
+      ...FILES,
+      'mt_town.csv': FILES['mt_town.csv'].replace('Yaesu', ''),
+    });
+
+    expect((await database.requestTile(TILE_KEY)).points).toMatchObject([
+      {romanizedAddress: '5-3, Yaesu 1-Chome, Chuo-ku, Tokyo'},
+    ]);
+  });
+
   test('reads the tables zipped as distributed', async () => {
     await importFiles(await zipFiles(FILES));
 

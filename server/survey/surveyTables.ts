@@ -2,6 +2,7 @@ import {joinText} from '../../domain/address/joinText';
 import {getTileIndex} from '../../domain/geo/tiles';
 import {parseDigits, parseIsAbolished, parsePosition} from './parseFields';
 import {readCsv} from './readCsv';
+import {romanizeKana} from './romanizeKana';
 import type {TownNames} from './surveyPoint';
 
 const TOWN_KEY = ['lg_code', 'machiaza_id'] as const;
@@ -38,6 +39,8 @@ const readTowns = (path: string) =>
       ...TOWN_KEY,
       ...NAME_COLUMNS,
       ...ROMANIZED_NAME_COLUMNS,
+      'oaza_cho_kana',
+      'koaza_kana',
       'chome_number',
       'post_code',
       'rsdt_addr_flg',
@@ -61,7 +64,14 @@ const readTowns = (path: string) =>
           chome,
           prefecture: row.pref_roma,
           city: joinText([row.ward_roma, row.city_roma, row.county_roma], ', '),
-          town: joinText([row.oaza_cho_roma, row.koaza_roma], ' '),
+          // The registry gives only the reading of some towns, such as 日本橋.
+          town: joinText(
+            [
+              row.oaza_cho_roma || romanizeKana(row.oaza_cho_kana),
+              row.koaza_roma || romanizeKana(row.koaza_kana),
+            ],
+            ' ',
+          ),
         },
       };
       return {

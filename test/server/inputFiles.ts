@@ -50,9 +50,9 @@ export const buildZip = async (textsByFileName, level = 6) => {
 export const YAESU = {lat: 35.6818, lng: 139.7708};
 
 const TOWNS_CSV = [
-  'lg_code,machiaza_id,pref,pref_roma,county,county_roma,city,city_roma,ward,ward_roma,oaza_cho,oaza_cho_roma,chome_number,koaza,koaza_roma,rsdt_addr_flg,ablt_date,post_code',
-  '131024,0001001,東京都,Tokyo,,,中央区,Chuo-ku,,,八重洲,Yaesu,1,,,1,,',
-  '131024,0001002,東京都,Tokyo,,,中央区,Chuo-ku,,,八重洲,Yaesu,2,,,1,,',
+  'lg_code,machiaza_id,pref,pref_roma,county,county_roma,city,city_roma,ward,ward_roma,oaza_cho,oaza_cho_kana,oaza_cho_roma,chome_number,koaza,koaza_kana,koaza_roma,rsdt_addr_flg,ablt_date,post_code',
+  '131024,0001001,東京都,Tokyo,,,中央区,Chuo-ku,,,八重洲,ヤエス,Yaesu,1,,,,1,,',
+  '131024,0001002,東京都,Tokyo,,,中央区,Chuo-ku,,,八重洲,ヤエス,Yaesu,2,,,,1,,',
 ].join('\n');
 
 const KEY_HEADER = 'lg_code,machiaza_id,blk_id,rsdt_id,rsdt2_id';
