@@ -63,7 +63,6 @@ const ArOverlay = ({
   const target = useTarget(orientation, trackedFix, measuredDistanceM);
   const targetId = target?.point?.id;
   const address = target && target.address;
-  const labels = useLabels(orientation, trackedFix, viewport, target);
   const guidance = useGuidance({
     orientation,
     isCompassReliable,
@@ -71,6 +70,7 @@ const ArOverlay = ({
     viewport,
     targetId,
   });
+  const labels = useLabels(orientation, trackedFix, viewport, target, guidance);
   useArFeedback(targetId, guidance);
 
   const {openAddressDetail, openMemoSheet} = useArSheets(

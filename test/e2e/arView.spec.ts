@@ -130,6 +130,28 @@ test("unlocking 300 m on does not show the last stop's number", async ({
   await expect(page.getByText('17')).toHaveCount(0);
 });
 
+test("the destination's plate is clear of the panels when it stands beside the target's", async ({
+  app,
+  page,
+}) => {
+  await app.open({simulator: {headingDeg: 72}});
+
+  await page.getByRole('button', {name: 'Find a number'}).click();
+  await page.getByRole('searchbox').fill('31 linden');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /^31 Linden Street/})
+    .click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+
+  const miniMap = await page
+    .getByRole('button', {name: 'Mini-map'})
+    .boundingBox();
+  await expect
+    .poll(async () => (await getLabel(page, '31').boundingBox()).y)
+    .toBeGreaterThan(miniMap.y + miniMap.height);
+});
+
 test('number search: guides to a number behind the user', async ({
   app,
   page,

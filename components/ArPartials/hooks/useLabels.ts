@@ -15,6 +15,7 @@ import {useStoreSelector} from '../../../redux/hooks/storeHooks';
 import {selectDestinationPointId} from '../../../redux/slices/arSlice';
 import type {FilteredFix} from '../../../services/location/positionTracker';
 import type {PlateVariant} from '../../Reusable/NumberPlate';
+import type {Guidance} from './useGuidance';
 import {
   useOrientationResult,
   type OrientationReducer,
@@ -32,6 +33,7 @@ export const useLabels = (
   fix: FilteredFix | null,
   viewport: Viewport,
   target: ResolvedTarget | null,
+  guidance: Guidance | null,
 ): ArLabel[] => {
   const {scene, status} = useNearbyScene();
   const settings = useStoreSelector(state => state.settings);
@@ -40,6 +42,10 @@ export const useLabels = (
     status === 'ok' ? settings.radiusM : MAX_RANGE_WITHOUT_OWN_TILE_M;
   const destinationId = useStoreSelector(selectDestinationPointId);
   const targetId = target?.point?.id ?? null;
+  // Raised above the target's plate, the destination's would be under the guidance card.
+  const isDestinationInView =
+    destinationId !== null && guidance?.bearing?.edge === null;
+  const dominantId = isDestinationInView ? destinationId : targetId;
   const isTargetLowConfidence = target?.isLowConfidence;
   const accuracyM = fix?.accuracyM;
 
@@ -55,7 +61,7 @@ export const useLabels = (
         viewport,
         radiusM,
         maxLabels,
-        targetId,
+        targetId: dominantId,
         destinationId,
       };
       return {
@@ -70,7 +76,7 @@ export const useLabels = (
       viewport,
       radiusM,
       maxLabels,
-      targetId,
+      dominantId,
       destinationId,
     ],
   );
