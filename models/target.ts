@@ -23,6 +23,6 @@ export type Target = {
   alternatives: AddressPoint[];
   /** Id of the address or the unnumbered building that the ray meets, for hysteresis. */
   candidateId: string | null;
-  /** The range to use when the ray meets neither the ground nor a wall. */
+  /** The last distance that the sensors gave; used when the ray meets neither the ground nor a wall. */
   steadyDistanceM: number;
 };

@@ -69,6 +69,10 @@ export const findSiteBuilding = (
   return nearest?.building ?? null;
 };
 
+/** True when `site` stands for a house whose outline is not mapped. */
+export const isUnmappedHouse = (scene: Scene, site: AddressSite): boolean =>
+  site.point.source !== 'survey' && !findSiteBuilding(scene, site);
+
 /** The survey points of the block that `building` stands in. */
 const findFrontageSites = (
   scene: Scene,

@@ -5,6 +5,9 @@ export type Segment = {start: LocalPoint; end: LocalPoint};
 
 export type Box = {min: LocalPoint; max: LocalPoint};
 
+/** `direction` is a unit vector. */
+export type Ray = {origin: LocalPoint; direction: LocalPoint};
+
 export const getPlanarDistanceM = (from: LocalPoint, to: LocalPoint): number =>
   Math.hypot(to.east - from.east, to.north - from.north);
 
@@ -36,6 +39,19 @@ export const translatePoint = (
   east: origin.east + direction.east * distanceM,
   north: origin.north + direction.north * distanceM,
 });
+
+/** `forwardM` is negative behind the origin of the ray; `sidewaysM` is unsigned. */
+export const getRayOffset = (
+  {origin, direction}: Ray,
+  point: LocalPoint,
+): {forwardM: number; sidewaysM: number} => {
+  const east = point.east - origin.east;
+  const north = point.north - origin.north;
+  return {
+    forwardM: east * direction.east + north * direction.north,
+    sidewaysM: Math.abs(east * direction.north - north * direction.east),
+  };
+};
 
 export const getBoundingBox = (points: LocalPoint[], marginM: number): Box => {
   const easts = points.map(point => point.east);

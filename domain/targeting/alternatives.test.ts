@@ -41,6 +41,16 @@ test('offers nothing for a terraced house with an exact fix', () => {
   expect(getCards(terrace, [{accuracyM: 1}])).toEqual([['17']]);
 });
 
+test('does not offer a house behind the user', () => {
+  const scene = buildSceneFrom(
+    buildHouse('17', {...WIDE_PLOT, west: -3, east: 3}),
+    buildHouse('19', {...WIDE_PLOT, west: 3, east: 9}),
+    buildHouse('16', {west: -3, east: 3, south: -14, north: -4}),
+  );
+
+  expect(getCards(scene, [{}])).toEqual([['17', '19']]);
+});
+
 test("never repeats the target's plate", () => {
   const scene = buildSceneFrom(
     buildUnnumberedBuilding(WIDE_PLOT),
@@ -114,3 +124,12 @@ test.each([
     expect(getCards(terrace, aims).at(-1)[0]).toBe(houseNumber);
   },
 );
+
+test('the target follows the reticle to the next door at an accuracy of 40 m', () => {
+  const cards = getCards(terrace, [
+    {accuracyM: 40, headingDeg: getVectorBearingDeg(-6, 12)},
+    {accuracyM: 40},
+  ]);
+
+  expect(cards.map(([houseNumber]) => houseNumber)).toEqual(['15', '17']);
+});

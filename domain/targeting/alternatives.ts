@@ -1,9 +1,11 @@
 import type {AddressPoint} from '../../models/addressPoint';
 import type {Target} from '../../models/target';
 import {getPlateText} from '../address/addressText';
-import type {LocalPoint} from '../geo/localFrame';
+import {toLocalPoint} from '../geo/localFrame';
 import type {Scene} from '../scene/buildScene';
+import {getRayOffset} from '../scene/planar';
 import type {Candidate} from './candidate';
+import type {LineOfSight} from './lineOfSight';
 import {findPointMatches} from './nearestMatch';
 
 const MAX_ALTERNATIVE_COUNT = 2;
@@ -20,15 +22,27 @@ const REPLACEMENT_MARGIN = 0.06;
 /** Reaches the next house or the next frontage number on either side. */
 const NEIGHBOR_RADIUS_M = 30;
 
-const isUnambiguous = (
-  point: AddressPoint,
-  candidates: Candidate[],
-  previousTarget: Target | null,
-): boolean => {
-  // Several buildings can have one address.
-  const share = candidates
+/** A rival behind the fix needs this share of the votes, which it gets when the fix may have overshot it. */
+const MIN_SHARE_BEHIND_FIX = 0.05;
+
+type RankingContext = {
+  scene: Scene;
+  lineOfSight: LineOfSight;
+  candidates: Candidate[];
+  previousTarget: Target | null;
+};
+
+/** Several buildings can have one address. */
+const getShare = (point: AddressPoint, candidates: Candidate[]): number =>
+  candidates
     .filter(({hit}) => hit?.point?.fullAddress === point.fullAddress)
-    .reduce((sum, candidate) => sum + candidate.share, 0);
+    .reduce((sum, {share}) => sum + share, 0);
+
+const hasDecisiveShare = (
+  point: AddressPoint,
+  {candidates, previousTarget}: RankingContext,
+): boolean => {
+  const share = getShare(point, candidates);
   if (previousTarget?.point?.id !== point.id) {
     return share >= UNAMBIGUOUS_SHARE;
   }
@@ -39,13 +53,16 @@ const isUnambiguous = (
   );
 };
 
-/** The addresses around `targetPoint`, nearest first; for a survey point, those of its block. */
+/** The addresses around the target's position, nearest first; for a survey point, those of its block. */
 const findNeighbors = (
   scene: Scene,
-  targetPoint: LocalPoint,
-  point: AddressPoint | null,
+  {position, point}: Target,
 ): AddressPoint[] =>
-  findPointMatches(scene, targetPoint, NEIGHBOR_RADIUS_M)
+  findPointMatches(
+    scene,
+    toLocalPoint(scene.frame, position),
+    NEIGHBOR_RADIUS_M,
+  )
     .map(match => match.point)
     .filter(({blockId}) => !point?.blockId || blockId === point.blockId);
 
@@ -68,8 +85,16 @@ const selectDistinctPlates = (
   return selected;
 };
 
+const isPlausibleRival = (
+  rival: AddressPoint,
+  {scene, lineOfSight, candidates}: RankingContext,
+): boolean =>
+  getRayOffset(lineOfSight, toLocalPoint(scene.frame, rival)).forwardM > 0 ||
+  rival === lineOfSight.reticleHit?.point ||
+  getShare(rival, candidates) >= MIN_SHARE_BEHIND_FIX;
+
 const rankRivals = (
-  candidates: Candidate[],
+  {candidates, lineOfSight: {unmappedHouse}}: RankingContext,
   shown: AddressPoint[],
 ): AddressPoint[] => {
   const scores = new Map(shown.map(point => [point, REPLACEMENT_MARGIN]));
@@ -81,46 +106,52 @@ const rankRivals = (
       );
     }
   }
-  return Array.from(scores)
+  const rivals = Array.from(scores)
     .sort(([, a], [, b]) => b - a)
     .map(([point]) => point);
+  return unmappedHouse ? [unmappedHouse, ...rivals] : rivals;
 };
 
-export const needsAlternatives = (
-  point: AddressPoint | null,
-  candidates: Candidate[],
-  previousTarget: Target | null,
+export const isAmbiguous = (
+  {point, candidateId}: Target,
+  context: RankingContext,
 ): boolean => {
   // A survey point numbers a frontage, and the building's entrance may open onto the next one.
   if (point?.source === 'survey') {
     return true;
   }
-  const isWallMet = Boolean(candidates[0]?.hit);
-  return (
-    isWallMet && !(point && isUnambiguous(point, candidates, previousTarget))
-  );
+  // Without a wall the distance is a guess, which can overshoot the house ahead.
+  if (candidateId === null) {
+    const {unmappedHouse} = context.lineOfSight;
+    return unmappedHouse !== null && unmappedHouse !== point;
+  }
+  return point === null || !hasDecisiveShare(point, context);
 };
 
-/** Besides `point`: the house under the reticle, those with the most votes, then the neighbours. */
+/**
+ * Besides the target: an address without an outline on the line of sight, the
+ * house under the reticle, those with the most votes, then the neighbours.
+ */
 export const selectAlternatives = (
-  scene: Scene,
-  targetPoint: LocalPoint,
-  point: AddressPoint | null,
-  candidates: Candidate[],
-  previousTarget: Target | null,
+  target: Target,
+  context: RankingContext,
 ): AddressPoint[] => {
+  const {previousTarget} = context;
+  const {point, candidateId} = target;
   const isSameTarget =
     previousTarget?.point === point &&
-    previousTarget.candidateId === (candidates[0]?.id ?? null);
+    previousTarget.candidateId === candidateId;
   const previous = isSameTarget ? previousTarget.alternatives : [];
-  const voted = selectDistinctPlates(point, rankRivals(candidates, previous));
+  const selectFrom = (rivals: AddressPoint[]) =>
+    selectDistinctPlates(
+      point,
+      rivals.filter(rival => isPlausibleRival(rival, context)),
+    );
+  const ranked = selectFrom(rankRivals(context, previous));
   const alternatives =
-    voted.length === MAX_ALTERNATIVE_COUNT
-      ? voted
-      : selectDistinctPlates(point, [
-          ...voted,
-          ...findNeighbors(scene, targetPoint, point),
-        ]);
+    ranked.length === MAX_ALTERNATIVE_COUNT
+      ? ranked
+      : selectFrom([...ranked, ...findNeighbors(context.scene, target)]);
   // Plates must not swap under the user's thumb.
   const isSameSet =
     alternatives.length === previous.length &&

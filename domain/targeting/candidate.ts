@@ -10,6 +10,7 @@ import type {Span} from './sector';
 export type WallHit = {
   building: Building;
   point: AddressPoint | null;
+  position: LocalPoint;
   distanceM: number;
   /** 1 when the ray meets the wall square-on. */
   incidenceCosine: number;
@@ -35,15 +36,13 @@ export const createWallHit = (
   direction: LocalPoint,
   {building, wall, entryM}: Span,
 ): WallHit => {
-  const site = findWallSite(
-    scene,
-    building,
-    translatePoint(origin, direction, entryM),
-  );
+  const position = translatePoint(origin, direction, entryM);
+  const site = findWallSite(scene, building, position);
   const along = getDirectionBetween(wall.start, wall.end);
   return {
     building,
     point: site?.point ?? null,
+    position,
     distanceM: entryM,
     incidenceCosine: Math.abs(
       along.east * direction.north - along.north * direction.east,

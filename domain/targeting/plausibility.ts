@@ -25,9 +25,12 @@ const AIM_HEIGHTS = [
 ];
 
 /** A nearer wall more than fills the picture; a farther one is too small to aim at. */
-const MIN_USUAL_DISTANCE_M = 3;
-const MAX_USUAL_DISTANCE_M = 40;
+export const MIN_USUAL_DISTANCE_M = 3;
+export const MAX_USUAL_DISTANCE_M = 40;
 const DISTANCE_FALLOFF_EXPONENT = 4;
+
+/** cos 75°. A wall met at a flatter angle is seen almost edge-on. */
+export const MIN_USUAL_INCIDENCE_COSINE = 0.26;
 
 /** The far side of a street. */
 const TYPICAL_DISTANCE_M = 10;

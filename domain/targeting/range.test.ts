@@ -60,6 +60,22 @@ test('starts at 15 m when the ray meets nothing', () => {
   expect(getRangeAfter(null, {pitchDeg: 0})).toEqual(buildEstimate(15));
 });
 
+test('a pitch that is below 0° only by rounding error is level', () => {
+  expect(getRangeAfter(null, {pitchDeg: -1e-9})).toEqual(buildEstimate(15));
+});
+
+test("a mapped wall's distance is not kept after turning away from it", () => {
+  expect(getRangeAfter(terrace, {headingDeg: 70}, {headingDeg: 180})).toEqual(
+    buildEstimate(15),
+  );
+});
+
+test("the slider's distance is not kept in Auto", () => {
+  expect(getRangeAfter(null, {manualDistanceM: 90}, {})).toEqual(
+    buildEstimate(15),
+  );
+});
+
 test('raising the phone past the horizon keeps the last steady distance', () => {
   expect(
     getRangeAfter(null, {pitchDeg: -7}, {pitchDeg: -1}, {pitchDeg: 5}),

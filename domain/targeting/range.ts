@@ -10,12 +10,17 @@ export const INITIAL_STEADY_DISTANCE_M = 15;
 /** Above this pitch, 1° changes the ground distance by more than a quarter. */
 const MAX_STEADY_PITCH_DEG = -5;
 
+/** A pitch that rounds to 0.0° is level: the conversion from a quaternion seldom gives exactly 0. */
+const MIN_LEVEL_PITCH_DEG = -0.05;
+
 /** Distance to where the camera axis meets level ground; Infinity at or above the horizon. */
 export const getGroundDistanceM = (
   eyeHeightM: number,
   pitchDeg: number,
 ): number =>
-  pitchDeg < 0 ? eyeHeightM / Math.tan(degreesToRadians(-pitchDeg)) : Infinity;
+  pitchDeg < MIN_LEVEL_PITCH_DEG
+    ? eyeHeightM / Math.tan(degreesToRadians(-pitchDeg))
+    : Infinity;
 
 const createRange = (distanceM: number, method: Range['method']): Range => ({
   distanceM: clamp(distanceM, MIN_RANGE_M, MAX_RANGE_M),
@@ -45,14 +50,10 @@ export const getRange = (
 };
 
 /**
- * False for a ground distance near the horizon, which sweeps out to
- * MAX_RANGE_M whenever the phone is raised and so must not be remembered.
+ * True for a distance that the sensors gave. A mapped wall's or the slider's
+ * says nothing about the next house, and a ground distance near the horizon
+ * sweeps out to MAX_RANGE_M whenever the phone is raised.
  */
-export const isRangeSteady = (
-  range: Range,
-  aim: Aim,
-  wallDistanceM: number,
-): boolean =>
-  range.method !== 'estimated' ||
-  range.distanceM >= wallDistanceM ||
-  aim.pitchDeg <= MAX_STEADY_PITCH_DEG;
+export const isRangeSteady = ({method}: Range, pitchDeg: number): boolean =>
+  method === 'measured' ||
+  (method === 'estimated' && pitchDeg <= MAX_STEADY_PITCH_DEG);

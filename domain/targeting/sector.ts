@@ -3,7 +3,12 @@ import type {LocalPoint} from '../geo/localFrame';
 import {MAX_RANGE_M} from '../rangeLimits';
 import {findBuildings, type Building} from '../scene/buildings';
 import type {Scene} from '../scene/buildScene';
-import {getDirection, getSectorBox, type Segment} from '../scene/planar';
+import {
+  getDirection,
+  getRayOffset,
+  getSectorBox,
+  type Segment,
+} from '../scene/planar';
 import {findCrossings} from '../scene/polygon';
 
 /** A building's bounding box, in metres along and to the right of a sector's axis. */
@@ -68,17 +73,13 @@ export const createSector = (
     maxShiftM,
   );
   const axis = getDirection(headingDeg);
+  const ray = {origin, direction: axis};
   const maxSlope = Math.tan(degreesToRadians(maxTurnDeg));
   const isInSector = ({center, radiusM}: Building) => {
-    const offset = {
-      east: center.east - origin.east,
-      north: center.north - origin.north,
-    };
+    const {forwardM, sidewaysM} = getRayOffset(ray, center);
     const reachM = radiusM + maxShiftM;
-    const farM = getForwardM(offset, axis) + reachM;
-    return (
-      farM >= 0 && Math.abs(getRightM(offset, axis)) <= reachM + farM * maxSlope
-    );
+    const farM = forwardM + reachM;
+    return farM >= 0 && sidewaysM <= reachM + farM * maxSlope;
   };
   const boxes = findBuildings(scene, box)
     .filter(isInSector)

@@ -6,6 +6,7 @@ import {
   buildHouse,
   buildRing,
   buildSceneFrom,
+  buildStreet,
   buildSurveyPoint,
   buildUnnumberedBuilding,
   LINDEN_STREET,
@@ -135,13 +136,13 @@ describe('with outlines', () => {
     expect(getNumber(scene, {pitchDeg: -30})).toBeNull();
   });
 
-  test('prefers an address ahead without an outline to a mapped house beside it', () => {
+  test('the house under the reticle wins a near tie at an accuracy of 40 m', () => {
     const scene = buildSceneFrom(
-      buildAddressNode('1', [0, 16]),
-      buildHouse('3', {...WIDE_PLOT, west: 3}),
+      buildHouse('15', {...WIDE_PLOT, west: -13, east: -3}),
+      buildHouse('17', {...WIDE_PLOT, west: -3, east: 3}),
     );
 
-    expect(getNumber(scene)).toBe('1');
+    expect(getNumber(scene, {accuracyM: 40, measuredDistanceM: 12})).toBe('17');
   });
 
   test('any reading gives a range of 1 to 100 m and a finite match distance', () => {
@@ -163,6 +164,68 @@ describe('with outlines', () => {
         expect(Number.isFinite(matchDistanceM)).toBe(true);
       }),
     );
+  });
+});
+
+describe('along a street', () => {
+  const street = buildStreet('High Street', [0, -100], [0, 200]);
+
+  test('names the house under the reticle, not a nearer one to the side', () => {
+    const scene = buildSceneFrom(
+      street,
+      buildHouse('7', {west: -20, east: -7, south: 45, north: 55}),
+      buildHouse('40', {west: -3, east: 3, south: 75, north: 85}),
+    );
+
+    expect(getNumber(scene)).toBe('40');
+  });
+
+  test('with no wall under the reticle, names the house nearest to it on screen', () => {
+    const scene = buildSceneFrom(
+      street,
+      buildHouse('2', {west: 4, east: 14, south: 0, north: 35}),
+      buildHouse('4', {west: 4, east: 14, south: 35, north: 90}),
+    );
+
+    expect(getNumber(scene)).toBe('4');
+  });
+});
+
+describe('an address without an outline', () => {
+  const address = buildAddressNode('1', [1, 9]);
+  const distantHouse = buildHouse('90', {
+    west: -60,
+    east: 60,
+    south: 60,
+    north: 70,
+  });
+
+  test('wins over a mapped house beside it', () => {
+    const scene = buildSceneFrom(
+      buildAddressNode('1', [0, 16]),
+      buildHouse('3', {...WIDE_PLOT, west: 3}),
+    );
+
+    expect(getNumber(scene)).toBe('1');
+  });
+
+  test('hides a mapped wall far behind it', () => {
+    expect(getNumber(buildSceneFrom(address, distantHouse))).toBe('1');
+  });
+
+  test('does not hide a wall whose distance is measured', () => {
+    expect(
+      getNumber(buildSceneFrom(address, distantHouse), {measuredDistanceM: 60}),
+    ).toBe('90');
+  });
+
+  test('is offered when the estimated distance overshoots it', () => {
+    const scene = buildSceneFrom(address, buildAddressNode('90', [0, 43]));
+
+    expect(getTarget(scene, {pitchDeg: -2})).toMatchObject({
+      point: {houseNumber: '90'},
+      alternatives: [{houseNumber: '1'}],
+    });
   });
 });
 

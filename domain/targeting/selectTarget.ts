@@ -4,16 +4,16 @@ import {toLocalPoint, type LocalPoint} from '../geo/localFrame';
 import type {Scene} from '../scene/buildScene';
 import {getPolygonDistanceM} from '../scene/polygon';
 import type {Aim} from './aim';
-import {needsAlternatives, selectAlternatives} from './alternatives';
-import type {Candidate, WallHit} from './candidate';
+import {isAmbiguous, selectAlternatives} from './alternatives';
+import {getCandidateId, type WallHit} from './candidate';
+import {traceLineOfSight} from './lineOfSight';
 import {findPointMatches, MAX_MATCH_DISTANCE_M} from './nearestMatch';
 import {getRange, INITIAL_STEADY_DISTANCE_M, isRangeSteady} from './range';
 import {rankCandidates} from './rankCandidates';
 
 type Match = Pick<Target, 'point' | 'matchDistanceM'>;
-type Answer = Match & Pick<Target, 'alternatives'>;
 
-const NO_ANSWER: Answer = {point: null, matchDistanceM: 0, alternatives: []};
+const NO_MATCH: Match = {point: null, matchDistanceM: 0};
 
 /** The address of the wall that is met, else the one nearest to `targetPoint`. */
 const findMatch = (
@@ -22,73 +22,44 @@ const findMatch = (
   hit: WallHit | null,
 ): Match => {
   if (hit) {
-    return {
-      point: hit.point,
-      matchDistanceM: hit.point
-        ? getPolygonDistanceM(hit.building.walls, targetPoint)
-        : 0,
-    };
+    return hit.point
+      ? {
+          point: hit.point,
+          matchDistanceM: getPolygonDistanceM(hit.building.walls, targetPoint),
+        }
+      : NO_MATCH;
   }
   const [nearest] = findPointMatches(scene, targetPoint, MAX_MATCH_DISTANCE_M);
-  return {
-    point: nearest?.point ?? null,
-    matchDistanceM: nearest?.distanceM ?? 0,
-  };
+  return nearest
+    ? {point: nearest.point, matchDistanceM: nearest.distanceM}
+    : NO_MATCH;
 };
 
-const findAnswer = (
-  scene: Scene,
-  targetPoint: LocalPoint,
-  candidates: Candidate[],
-  previousTarget: Target | null,
-): Answer => {
-  const match = findMatch(scene, targetPoint, candidates[0]?.hit ?? null);
-  const alternatives = needsAlternatives(
-    match.point,
-    candidates,
-    previousTarget,
-  )
-    ? selectAlternatives(
-        scene,
-        targetPoint,
-        match.point,
-        candidates,
-        previousTarget,
-      )
-    : NO_ANSWER.alternatives;
-  return {...match, alternatives};
-};
-
-/** The target for the first of `candidates`. */
+/** The target for the wall `hit`, or by the nearest-point rule when it is null; without alternatives. */
 const createTarget = (
   scene: Scene | null,
   aim: Aim,
-  candidates: Candidate[],
+  hit: WallHit | null,
   previousTarget: Target | null,
 ): Target => {
-  const wallDistanceM = candidates[0]?.hit?.distanceM ?? Infinity;
   const steadyDistanceM =
     previousTarget?.steadyDistanceM ?? INITIAL_STEADY_DISTANCE_M;
-  const range = getRange(aim, wallDistanceM, steadyDistanceM);
+  const range = getRange(aim, hit?.distanceM ?? Infinity, steadyDistanceM);
   const position = projectAlongHeading(
     aim.position,
     aim.headingDeg,
     range.distanceM,
   );
-  const answer = scene
-    ? findAnswer(
-        scene,
-        toLocalPoint(scene.frame, position),
-        candidates,
-        previousTarget,
-      )
-    : NO_ANSWER;
+  const match = scene
+    ? findMatch(scene, toLocalPoint(scene.frame, position), hit)
+    : NO_MATCH;
   return {
-    ...answer,
+    ...match,
     range,
     position,
-    candidateId: candidates[0]?.id ?? null,
-    steadyDistanceM: isRangeSteady(range, aim, wallDistanceM)
+    alternatives: [],
+    candidateId: getCandidateId(hit),
+    steadyDistanceM: isRangeSteady(range, aim.pitchDeg)
       ? range.distanceM
       : steadyDistanceM,
   };
@@ -100,21 +71,33 @@ export const selectTarget = (
   aim: Aim,
   previousTarget: Target | null,
 ): Target => {
+  if (!scene) {
+    return createTarget(scene, aim, null, previousTarget);
+  }
+  const lineOfSight = traceLineOfSight(scene, aim, previousTarget);
   const candidates =
-    scene && aim.manualDistanceM === null
-      ? rankCandidates(scene, aim, previousTarget)
+    aim.manualDistanceM === null
+      ? rankCandidates(scene, aim, lineOfSight, previousTarget)
       : [];
-  const target = createTarget(scene, aim, candidates, previousTarget);
+  const context = {scene, lineOfSight, candidates, previousTarget};
+  const target = createTarget(
+    scene,
+    aim,
+    candidates[0]?.hit ?? null,
+    previousTarget,
+  );
+  if (!isAmbiguous(target, context)) {
+    return target;
+  }
+  const alternatives = selectAlternatives(target, context);
 
   // With no alternative beside it, a neighbour's number would pass for an unnumbered building's own.
-  const isAmbiguityHidden =
-    target.point !== null &&
-    target.alternatives.length === 0 &&
-    needsAlternatives(target.point, candidates, previousTarget);
   const unnumbered = candidates.find(
     ({hit, isUnderReticle}) => isUnderReticle && !hit?.point,
   );
-  return isAmbiguityHidden && unnumbered
-    ? createTarget(scene, aim, [unnumbered, ...candidates], previousTarget)
-    : target;
+  if (alternatives.length === 0 && unnumbered) {
+    const geocoded = createTarget(scene, aim, unnumbered.hit, previousTarget);
+    return {...geocoded, alternatives: selectAlternatives(geocoded, context)};
+  }
+  return {...target, alternatives};
 };

@@ -1,4 +1,3 @@
-import type {LocalPoint} from '../geo/localFrame';
 import type {Scene} from '../scene/buildScene';
 import {getOrCompute} from '../scene/getOrCompute';
 import {getDirection, translatePoint} from '../scene/planar';
@@ -10,9 +9,8 @@ import {
   type Candidate,
   type WallHit,
 } from './candidate';
-import {MAX_MATCH_DISTANCE_M} from './nearestMatch';
+import type {LineOfSight} from './lineOfSight';
 import {createWallWeightLookup, getStreetWeight} from './plausibility';
-import {getGroundDistanceM} from './range';
 import {createSector, findSpans, type Span} from './sector';
 import {
   ERROR_SAMPLES,
@@ -20,20 +18,14 @@ import {
   HEADING_SIGMA_DEG,
   MAX_DEVIATION,
   MAX_FORWARD_DEVIATION,
-  PITCH_SIGMA_DEG,
 } from './sensorError';
 
 export type Vote = {hit: WallHit | null; weight: number};
 
-/** A ray that meets the ground well before a wall does not meet that wall. */
-const getReachM = ({eyeHeightM, pitchDeg}: Aim): number =>
-  getGroundDistanceM(eyeHeightM, pitchDeg + 2 * PITCH_SIGMA_DEG) +
-  MAX_MATCH_DISTANCE_M;
-
 /** Each outdoor pose of ERROR_SAMPLES votes for what it faces, weighted by its plausibility. */
 export const castVotes = (
   scene: Scene,
-  origin: LocalPoint,
+  {origin, maxWallDistanceM}: LineOfSight,
   aim: Aim,
   noWallWeight: number,
 ): Vote[] => {
@@ -53,7 +45,6 @@ export const castVotes = (
     maxShiftM,
   );
   const getWallWeight = createWallWeightLookup(aim);
-  const reachM = getReachM(aim);
 
   const votes: Vote[] = [];
   const hitsBySpan = new Map<Span, WallHit>();
@@ -82,7 +73,7 @@ export const castVotes = (
       }
       const position = translatePoint(lineOrigin, direction, offsetM);
       const poseWeight = weight * getStreetWeight(getStreetDistanceM(position));
-      if (span && span.entryM - offsetM <= reachM) {
+      if (span && span.entryM - offsetM <= maxWallDistanceM) {
         votes.push({
           hit: getOrCompute(hitsBySpan, span, () =>
             createWallHit(scene, lineOrigin, direction, span),
