@@ -10,6 +10,19 @@ const BROWSER_ONLY_ERRORS = [
   /Failed to load resource.*404.*\/16\/\d+\/\d+$/,
 ];
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each new context would load these hidden pages, for over 1 s of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // From Playwright's own list, which this one replaces.
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 type Fixtures = {
   app: AppDriver;
   /** A page error, or a console error that matches none of these, fails the test. */
@@ -17,6 +30,15 @@ type Fixtures = {
 };
 
 export const test = baseTest.extend<Fixtures>({
+  launchOptions: ({launchOptions}, provide) =>
+    provide({
+      ...launchOptions,
+      args: [
+        ...(launchOptions.args ?? []),
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+      ],
+    }),
+
   context: async ({context}, provide) => {
     await context.route(NON_LOOPBACK_URL, route => route.abort());
     // Without these two, React skips its DevTools tracing of each render. Its warnings remain.
