@@ -25,7 +25,7 @@ type Offset = [number, number];
 type Rectangle = {west: number; east: number; south: number; north: number};
 type MapPart = Partial<Pick<Tile, 'points' | 'outlines' | 'streets'>>;
 
-export const buildPath = (...offsets: Offset[]): number[] =>
+const buildPath = (...offsets: Offset[]): number[] =>
   offsets
     .map(offset => offsetFromOrigin(...offset))
     .flatMap(({lng, lat}) => [lng, lat]);

@@ -15,7 +15,7 @@ const MIN_WALL_HEIGHT_M = 0.3;
 const SEED_COUNT = 24;
 
 /** The vertical plane `normal · point = offsetM`, relative to the camera. */
-export type Wall = {normal: LocalPoint; offsetM: number};
+type Wall = {normal: LocalPoint; offsetM: number};
 
 const createWallThrough = (first: Vector3, second: Vector3): Wall | null => {
   const widthM = Math.hypot(

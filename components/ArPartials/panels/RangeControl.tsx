@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: 10,
   },
   disabled: {opacity: 0.45},
-  value: {minWidth: 52},
+  value: {minWidth: 56},
   slider: {flex: 1},
 });
 
