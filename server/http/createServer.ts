@@ -72,11 +72,9 @@ export const createServer = (
         !isTileCoordinate(x) ||
         !isTileCoordinate(y)
       ) {
-        return reply
-          .code(400)
-          .send({
-            message: `z must be ${TILE_ZOOM}, and x and y integers in [0, ${TILES_PER_AXIS}), received ${z}/${x}/${y}`,
-          });
+        return reply.code(400).send({
+          message: `z must be ${TILE_ZOOM}, and x and y integers in [0, ${TILES_PER_AXIS}), received ${z}/${x}/${y}`,
+        });
       }
 
       const tileKey = formatTileKey({x: Number(x), y: Number(y)});
