@@ -1,6 +1,6 @@
 import {hash} from 'node:crypto';
 import type {RequestListener, ServerResponse} from 'node:http';
-import {formatTileKey, TILE_ZOOM, TILES_PER_AXIS} from '../../domain/geo/tiles';
+import {parseTileParams} from '../../domain/geo/tileParams';
 import type {Tile} from '../../models/tile';
 
 const CACHE_CONTROL = 'public, max-age=0, must-revalidate';
@@ -15,9 +15,6 @@ const sendJson = (
   });
   response.end(JSON.stringify(body));
 };
-
-const isTileCoordinate = (text: string): boolean =>
-  /^\d+$/.test(text) && Number(text) < TILES_PER_AXIS;
 
 /** The fake tile server: answers `GET /tiles/{z}/{x}/{y}`, and covers exactly `tiles`. */
 export const createTileHandler = (
@@ -37,12 +34,11 @@ export const createTileHandler = (
       });
     }
     const [, z, x, y] = match;
-    if (z !== String(TILE_ZOOM) || ![x, y].every(isTileCoordinate)) {
-      return sendJson(response, 400, {
-        message: `z must be ${TILE_ZOOM}, and x and y integers in [0, ${TILES_PER_AXIS}), received ${z}/${x}/${y}`,
-      });
+    const params = parseTileParams({z, x, y});
+    if (params.status === 'invalid') {
+      return sendJson(response, 400, {message: params.message});
     }
-    const tileKey = formatTileKey({x: Number(x), y: Number(y)});
+    const {tileKey} = params;
     const tile = tilesByKey.get(tileKey);
     if (!tile) {
       return sendJson(response, 404, {

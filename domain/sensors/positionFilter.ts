@@ -1,6 +1,7 @@
 import type {Coordinates} from '../../models/coordinates';
 import type {LocationFix} from '../../models/sensors';
 import {createLocalFrame, toCoordinates, toLocalPoint} from '../geo/localFrame';
+import {ACCURACY_PER_SIGMA} from './accuracy';
 
 /**
  * Standard deviation of the user's movement in one second. It is well above
@@ -13,9 +14,6 @@ const OUTLIER_SIGMA_COUNT = 3;
 
 /** One more outlier in a row means that the user really is elsewhere. */
 const MAX_OUTLIER_COUNT = 2;
-
-/** The reported accuracy is a 68% radius, which is 1.5 standard deviations per axis. */
-const ACCURACY_SIGMA_COUNT = 1.5;
 
 export type PositionEstimate = {
   position: Coordinates;
@@ -30,7 +28,7 @@ export const updatePositionEstimate = (
   estimate: PositionEstimate | null,
   {lat, lng, accuracyM, timestampMs}: LocationFix,
 ): PositionEstimate => {
-  const fixVarianceM2 = (accuracyM / ACCURACY_SIGMA_COUNT) ** 2;
+  const fixVarianceM2 = (accuracyM / ACCURACY_PER_SIGMA) ** 2;
   const initialEstimate = {
     position: {lat, lng},
     varianceM2: fixVarianceM2,

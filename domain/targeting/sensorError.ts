@@ -1,7 +1,5 @@
 import {clamp} from '../clamp';
-
-/** A reported accuracy is the radius that holds 68% of fixes: 1.5 σ in two dimensions. */
-const ACCURACY_PER_SIGMA = 1.5;
+import {ACCURACY_PER_SIGMA} from '../sensors/accuracy';
 
 /** Mapped outlines are no more exact than this. */
 const MIN_POSITION_SIGMA_M = 0.7;

@@ -5,7 +5,7 @@ import Fastify, {
 } from 'fastify';
 import Negotiator from 'negotiator';
 import {Pool} from 'pg';
-import {formatTileKey, TILE_ZOOM, TILES_PER_AXIS} from '../../domain/geo/tiles';
+import {parseTileParams, type TileParams} from '../../domain/geo/tileParams';
 import {getErrorMessage} from '../errors';
 import {decompressBody} from '../tileBody';
 import {createTileReader} from './tileReader';
@@ -15,11 +15,6 @@ const DATABASE_TIMEOUT_MS = 3000;
 
 const TILE_CACHE_CONTROL = 'public, max-age=86400, stale-if-error=604800';
 const NOT_COVERED_CACHE_CONTROL = 'public, max-age=3600';
-
-type TileParams = {z: string; x: string; y: string};
-
-const isTileCoordinate = (text: string): boolean =>
-  /^\d+$/.test(text) && Number(text) < TILES_PER_AXIS;
 
 export const createServer = (
   databaseUrl: string,
@@ -66,18 +61,12 @@ export const createServer = (
     '/tiles/:z/:x/:y',
     routeOptions,
     async (request, reply) => {
-      const {z, x, y} = request.params;
-      if (
-        z !== String(TILE_ZOOM) ||
-        !isTileCoordinate(x) ||
-        !isTileCoordinate(y)
-      ) {
-        return reply.code(400).send({
-          message: `z must be ${TILE_ZOOM}, and x and y integers in [0, ${TILES_PER_AXIS}), received ${z}/${x}/${y}`,
-        });
+      const params = parseTileParams(request.params);
+      if (params.status === 'invalid') {
+        return reply.code(400).send({message: params.message});
       }
 
-      const tileKey = formatTileKey({x: Number(x), y: Number(y)});
+      const {tileKey} = params;
       const tile = await readTile(tileKey);
       if (tile.status === 'notCovered') {
         return reply

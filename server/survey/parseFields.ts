@@ -1,3 +1,4 @@
+import {roundCoordinate} from '../../domain/osm/rings';
 import type {Coordinates} from '../../models/coordinates';
 
 /** Includes the outlying islands. */
@@ -29,8 +30,7 @@ const parseDegrees = (
       `${column} must be a number in [${min}, ${max}], received "${text}"`,
     );
   }
-  // Seven decimals are about a centimetre.
-  return Math.round(degrees * 1e7) / 1e7;
+  return roundCoordinate(degrees);
 };
 
 /** Null when both fields are empty. The registry's JGD2011 is WGS 84 to well within GPS error. */
