@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {getPlanarDistanceM} from '../domain/geo/planarDistance';
+import {getApproximateDistanceM} from '../domain/geo/approximateDistance';
 import type {AddressPoint} from '../models/addressPoint';
 import type {Coordinates} from '../models/coordinates';
 import {useObservable} from '../utils/useObservable';
@@ -39,7 +39,7 @@ export const useGeocodedAddress = (
     setLookup(IDLE_LOOKUP);
   } else if (
     position &&
-    (!anchor || getPlanarDistanceM(position, anchor) > toleranceM)
+    (!anchor || getApproximateDistanceM(position, anchor) > toleranceM)
   ) {
     const point = geocoderCache.findPoint(position, toleranceM);
     setLookup(

@@ -23,13 +23,13 @@ const findHermesCompiler = (): string => {
   return resolvePackageFile('hermes-compiler', `hermesc/${compilerPath}`);
 };
 
-const runCommand = (executable: string, args: string[]) =>
+const runExecutable = (executable: string, args: string[]) =>
   execFileSync(executable, args, {cwd: PROJECT_DIRECTORY, stdio: 'inherit'});
 
 /** Returns the paths of the bundled modules, relative to the project. */
 const bundleJavaScript = (platform: string, bundlePath: string): string[] => {
   const sourceMapPath = `${bundlePath}.map`;
-  runCommand(process.execPath, [
+  runExecutable(process.execPath, [
     resolvePackageFile('react-native', 'cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -53,7 +53,7 @@ const bundleJavaScript = (platform: string, bundlePath: string): string[] => {
 /** Returns the size of the bytecode in bytes. */
 const compileBytecode = (bundlePath: string, bytecodePath: string): number => {
   const flags = ['-O', '-output-source-map', '-w', '-emit-binary'];
-  runCommand(findHermesCompiler(), [
+  runExecutable(findHermesCompiler(), [
     ...flags,
     '-out',
     bytecodePath,

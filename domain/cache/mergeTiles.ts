@@ -1,6 +1,6 @@
 import type {AddressPoint} from '../../models/addressPoint';
 import type {Tile} from '../../models/tile';
-import {getPlanarDistanceM} from '../geo/planarDistance';
+import {getApproximateDistanceM} from '../geo/approximateDistance';
 
 const DUPLICATE_RADIUS_M = 15;
 
@@ -9,7 +9,7 @@ export const hasOsmData = (tile: Tile): boolean => tile.sources.includes('osm');
 const isDuplicate = (a: AddressPoint, b: AddressPoint): boolean =>
   a.id === b.id ||
   (a.houseNumber === b.houseNumber &&
-    getPlanarDistanceM(a, b) <= DUPLICATE_RADIUS_M);
+    getApproximateDistanceM(a, b) <= DUPLICATE_RADIUS_M);
 
 /** A point of unknown origin is replaced only if `osmTile` has the same address. */
 const isReplaced = (point: AddressPoint, osmTile: Tile): boolean =>

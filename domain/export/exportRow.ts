@@ -1,6 +1,6 @@
 import {isBookmark, type SavedItem} from '../../models/savedItem';
 import {getItemText} from '../records/itemText';
-import {roundCoordinate} from './roundCoordinate';
+import {roundExportCoordinate} from './roundExportCoordinate';
 
 /** The columns of the CSV file and the properties of a GeoJSON feature. */
 export const createExportRow = (item: SavedItem) => ({
@@ -8,8 +8,8 @@ export const createExportRow = (item: SavedItem) => ({
   house_number: isBookmark(item) ? item.houseNumber : '',
   address: isBookmark(item) ? item.fullAddress : item.nearAddress ?? '',
   text: getItemText(item),
-  latitude: roundCoordinate(item.lat),
-  longitude: roundCoordinate(item.lng),
+  latitude: roundExportCoordinate(item.lat),
+  longitude: roundExportCoordinate(item.lng),
   source: isBookmark(item) ? item.source : '',
   created_at: item.createdAt,
   updated_at: item.updatedAt,

@@ -1,10 +1,10 @@
 import type {Address} from '../../models/addressPoint';
 import type {Coordinates} from '../../models/coordinates';
-import {roundCoordinate} from '../export/roundCoordinate';
+import {roundExportCoordinate} from '../export/roundExportCoordinate';
 
 /** Always with a decimal point, whatever the locale. */
 const formatLatLng = ({lat, lng}: Coordinates): string =>
-  `${roundCoordinate(lat)},${roundCoordinate(lng)}`;
+  `${roundExportCoordinate(lat)},${roundExportCoordinate(lng)}`;
 
 /** Parentheses delimit the label in a `geo:` URI, and encodeURIComponent keeps them. */
 const encodeLabel = (label: string): string =>

@@ -1,5 +1,5 @@
 import type {Bounds} from '../../models/coordinates';
-import {getPlanarDistanceM} from '../geo/planarDistance';
+import {getApproximateDistanceM} from '../geo/approximateDistance';
 import {getTileIndex, getTileKeysInBounds, TILES_PER_AXIS} from '../geo/tiles';
 
 const MAX_SHARED_CACHE_TILE_COUNT = 100;
@@ -38,7 +38,7 @@ export const planArea = (bounds: Bounds, hasSharedCache: boolean): AreaPlan => {
     ? MAX_SHARED_CACHE_TILE_COUNT
     : MAX_OVERPASS_TILE_COUNT;
   const lat = (bounds.south + bounds.north) / 2;
-  const tileWidthM = getPlanarDistanceM(
+  const tileWidthM = getApproximateDistanceM(
     {lat, lng: 0},
     {lat, lng: TILE_WIDTH_DEG},
   );

@@ -2,7 +2,7 @@ import type {AddressSource} from '../../models/addressPoint';
 import type {LowConfidenceReason} from '../../models/target';
 
 const MAX_ACCURACY_M = 20;
-const MAX_MATCH_DISTANCE_M = 10;
+const MAX_CONFIDENT_MATCH_DISTANCE_M = 10;
 
 type ConfidenceInput = {
   /** The accuracy that the latest fix reports, not the position filter's. */
@@ -22,7 +22,7 @@ export const getLowConfidenceReasons = ({
   if (accuracyM > MAX_ACCURACY_M) {
     reasons.push('gpsAccuracy');
   }
-  if (matchDistanceM > MAX_MATCH_DISTANCE_M) {
+  if (matchDistanceM > MAX_CONFIDENT_MATCH_DISTANCE_M) {
     reasons.push('matchDistance');
   }
   if (source === 'reverse') {

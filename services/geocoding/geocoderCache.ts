@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {createLifetime, isExpired} from '../../domain/cache/lifetime';
-import {getPlanarDistanceM} from '../../domain/geo/planarDistance';
+import {getApproximateDistanceM} from '../../domain/geo/approximateDistance';
 import {addressPointSchema, type AddressPoint} from '../../models/addressPoint';
 import type {Coordinates} from '../../models/coordinates';
 import {getByteCount} from '../../utils/byteCount';
@@ -47,7 +47,10 @@ export const createGeocoderCache = ({
       toleranceM: number,
     ): AddressPoint | null => {
       const [nearest] = points
-        .map(point => ({point, distanceM: getPlanarDistanceM(position, point)}))
+        .map(point => ({
+          point,
+          distanceM: getApproximateDistanceM(position, point),
+        }))
         .filter(
           ({point, distanceM}) => distanceM <= toleranceM && isUnexpired(point),
         )

@@ -1,5 +1,5 @@
 import {DEMO_POSES} from '../../dev/demoTown/poses';
-import {getPlanarDistanceM} from '../../domain/geo/planarDistance';
+import {getApproximateDistanceM} from '../../domain/geo/approximateDistance';
 import {getTargetCard} from './arLocators';
 import {expect, test} from './support/fixtures';
 
@@ -41,9 +41,9 @@ test('a position reached with the keys survives a restart', async ({
   await app.restart();
 
   const {position} = await app.getSimulator();
-  expect(getPlanarDistanceM(DEMO_POSES.terrace.position, position)).toBeCloseTo(
-    2,
-  );
+  expect(
+    getApproximateDistanceM(DEMO_POSES.terrace.position, position),
+  ).toBeCloseTo(2);
 });
 
 test('dragging the camera picture turns to the next house', async ({

@@ -2,7 +2,7 @@ import type {Coordinates} from '../../models/coordinates';
 import {createLocalFrame, toLocalPoint} from './localFrame';
 
 /** Cheaper than the geodesic distance, and as good within a few kilometres. */
-export const getPlanarDistanceM = (
+export const getApproximateDistanceM = (
   from: Coordinates,
   to: Coordinates,
 ): number => {
